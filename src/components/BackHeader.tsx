@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/spacing';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+interface BackHeaderProps {
+  title?: string;
+  actions?: ReactNode;
+  /** Replaces the navigator's `goBack`. */
+  onBack?: () => void;
+}
+
+/** The compact header of a stack screen, for the `header` of `Screen`. */
+export const BackHeader = ({ title, actions, onBack }: BackHeaderProps): ReactElement => {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ArrowLeft} label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+      <View style={styles.title}>
+        {title ? (
+          <Typography role="heading" variant="section" numberOfLines={1}>
+            {title}
+          </Typography>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStyles } from '../theme/createStyles';
+import { RADII } from '../theme/radii';
+import { SHADOWS } from '../theme/shadows';
+import { SPACING } from '../theme/spacing';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { Typography } from './Typography';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+  /** Shows a spinner on the confirm button and blocks every way to cancel. */
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
+}
+
+export const ConfirmDialog = ({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  icon,
+  isDestructive = false,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement => {
+  const styles = useStyles();
+
+  const cancelUnlessBusy = () => {
+    if (!isBusy) onCancel();
+  };
+
+  return (
+    <Overlay isVisible={isVisible} label={title} onClose={cancelUnlessBusy}>
+      <View style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {icon && <IconTile icon={icon} size={48} tone={isDestructive ? 'danger' : 'primary'} />}
+          <Typography role="heading" variant="title">
+            {title}
+          </Typography>
+          <Typography>{message}</Typography>
+          {children}
+          <View style={styles.actions}>
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isBusy}
+              onPress={onConfirm}
+            />
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              isDisabled={isBusy}
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+};
+
+const useStyles = createStyles(({ colors }) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    flexShrink: 1,
+    marginBottom: SPACING.xxxl,
+    backgroundColor: colors.surface,
+    borderRadius: RADII.sheet,
+    boxShadow: SHADOWS.dialog,
+  },
+  content: { gap: SPACING.md, padding: SPACING.xxl },
+  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+}));

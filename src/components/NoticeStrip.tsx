@@ -1,0 +1,91 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { createStyles } from '../theme/createStyles';
+import { RADII } from '../theme/radii';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/spacing';
+import { TONES } from '../theme/tones';
+import { TEXT_VARIANTS } from '../theme/typography';
+import { useTheme } from '../theme/useTheme';
+import { NOTICE_ICONS, type NoticeTone } from './noticeIcons';
+import { PressableArea } from './PressableArea';
+import { Typography } from './Typography';
+
+interface NoticeStripProps {
+  message: string;
+  tone?: NoticeTone;
+  icon?: LucideIcon;
+  actionLabel?: string;
+  onAction?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const NoticeStrip = ({
+  message,
+  tone = 'neutral',
+  icon: Icon = NOTICE_ICONS[tone],
+  actionLabel,
+  onAction,
+  style,
+}: NoticeStripProps): ReactElement => {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = TONES[tone];
+
+  return (
+    <View
+      style={[
+        styles.strip,
+        { backgroundColor: colors[background] },
+        tone === 'neutral' && styles.outlined,
+        style,
+      ]}
+    >
+      <View style={styles.icon}>
+        <Icon size={18} color={colors[foreground]} />
+      </View>
+      <View style={styles.content}>
+        <Typography
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          variant="secondary"
+          weight="medium"
+          color={foreground}
+          style={styles.message}
+        >
+          {message}
+        </Typography>
+        {actionLabel && onAction ? (
+          <PressableArea onPress={onAction} style={styles.action}>
+            <Typography
+              variant="secondary"
+              weight="bold"
+              color={foreground}
+              style={styles.actionLabel}
+            >
+              {actionLabel}
+            </Typography>
+          </PressableArea>
+        ) : null}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStyles(({ colors, fontScale }) => ({
+  strip: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.card },
+  outlined: { borderWidth: 1, borderColor: colors.track },
+  icon: { height: TEXT_VARIANTS.secondary.lineHeight * fontScale, justifyContent: 'center' },
+  // The action wraps below a message that needs the whole line.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  message: { flexGrow: 1, flexShrink: 1 },
+  action: { minWidth: MIN_TOUCH_SIZE, paddingVertical: SPACING.md, marginVertical: -SPACING.md },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

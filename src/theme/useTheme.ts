@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import { type Theme, ThemeContext } from './ThemeContext';
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
