@@ -11,3 +11,5 @@ export const DEMO_EMAILS = {
   noTraining: 'visitor@example.com',
   classmate: 'classmate@example.com',
 };
+
+export const LOOPBACK_HOST = '127.0.0.1';

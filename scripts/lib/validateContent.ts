@@ -1,0 +1,77 @@
+import type { DocumentData, Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod/v3';
+import { type CollectionName, type Content, contentSchema } from './contentSchema';
+import { InputError } from './inputError';
+
+const formatPath = (path: (string | number)[]): string =>
+  path
+    .map(key => (typeof key === 'number' ? `[${key}]` : `.${key}`))
+    .join('')
+    .slice(1) || '(root)';
+
+const formatIssue = (issue: z.ZodIssue): string[] =>
+  issue.code === 'unrecognized_keys'
+    ? issue.keys.map(key => `${formatPath([...issue.path, key])}: Unknown field`)
+    : [`${formatPath(issue.path)}: ${issue.message}`];
+
+const createContentError = (problems: string[]): InputError =>
+  new InputError(['The content is invalid; nothing was written.', ...problems].join('\n  '));
+
+/** Finds documents by id in the content or else in Firestore, so a file can be partial. */
+const findDocuments = async (
+  firestore: Firestore,
+  content: Content,
+  collectionName: CollectionName,
+  ids: string[]
+): Promise<Map<string, DocumentData | undefined>> => {
+  const documents = new Map<string, DocumentData | undefined>(
+    content[collectionName].map(document => [document.id, document])
+  );
+  for (const id of ids) {
+    if (documents.has(id)) continue;
+    documents.set(id, (await firestore.collection(collectionName).doc(id).get()).data());
+  }
+  return documents;
+};
+
+const findReferenceProblems = async (firestore: Firestore, content: Content): Promise<string[]> => {
+  const courseIds = content.modules.map(module => module.courseId);
+  const moduleIds = content.lessons.map(lesson => lesson.moduleId);
+  const eventIds = content.prompts.flatMap(prompt => prompt.eventId ?? []);
+  const courses = await findDocuments(firestore, content, 'courses', courseIds);
+  const modules = await findDocuments(firestore, content, 'modules', moduleIds);
+  const events = await findDocuments(firestore, content, 'events', eventIds);
+
+  const problems: string[] = [];
+  content.modules.forEach(({ courseId }, index) => {
+    if (!courses.get(courseId)) {
+      problems.push(`modules[${index}].courseId: No course has the id "${courseId}"`);
+    }
+  });
+  content.lessons.forEach(({ courseId, moduleId }, index) => {
+    const module = modules.get(moduleId);
+    if (!module) {
+      problems.push(`lessons[${index}].moduleId: No module has the id "${moduleId}"`);
+    } else if (module.courseId !== courseId) {
+      problems.push(
+        `lessons[${index}].courseId: Expected "${module.courseId}", the course of module "${moduleId}"`
+      );
+    }
+  });
+  content.prompts.forEach(({ eventId }, index) => {
+    if (eventId && !events.get(eventId)) {
+      problems.push(`prompts[${index}].eventId: No event has the id "${eventId}"`);
+    }
+  });
+  return problems;
+};
+
+/** Throws an InputError that names the path of each invalid field. */
+export const validateContent = async (firestore: Firestore, input: unknown): Promise<Content> => {
+  const result = contentSchema.safeParse(input);
+  if (!result.success) throw createContentError(result.error.issues.flatMap(formatIssue));
+
+  const problems = await findReferenceProblems(firestore, result.data);
+  if (problems.length > 0) throw createContentError(problems);
+  return result.data;
+};
