@@ -1,0 +1,4 @@
+import { runPurchaseCommand } from './lib/purchaseCommand';
+import { revokePurchase } from './lib/purchases';
+
+void runPurchaseCommand('purchase:revoke', revokePurchase);
