@@ -10,18 +10,27 @@ interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+const MAX_LARGE_TITLE_LENGTH = 16;
+const MAX_LARGE_TITLE_FONT_SCALE = 1.15;
+
 /** The large title of a tab, for the `header` of `Screen`. */
 export const ScreenHeader = ({ title, eyebrow, actions }: ScreenHeaderProps): ReactElement => {
   const { fontScale } = useTheme();
+  // The header is pinned, so a title that would wrap at full size uses the smaller variant.
+  const isLarge = title.length <= MAX_LARGE_TITLE_LENGTH && fontScale <= MAX_LARGE_TITLE_FONT_SCALE;
 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        {eyebrow ? <Typography variant="overline">{eyebrow}</Typography> : null}
+        {eyebrow ? (
+          <Typography variant="secondary" weight="medium" color="textMuted">
+            {eyebrow}
+          </Typography>
+        ) : null}
         <Typography
           role="heading"
-          variant={fontScale > 1.15 ? 'title' : 'screenTitle'}
-          numberOfLines={2}
+          variant={isLarge ? 'screenTitle' : 'title'}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.2}
         >
           {title}
