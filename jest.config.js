@@ -31,6 +31,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/**/*.test.ts', `!${ADAPTER_TESTS}`, `!${EMULATOR_TESTS}`],
+      setupFilesAfterEnv: ['<rootDir>/test/setupTests.ts'],
     },
     { displayName: 'emulator', testMatch: [EMULATOR_TESTS] },
     createPlatformProject('ios'),

@@ -1,7 +1,6 @@
+import './setupTests';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());

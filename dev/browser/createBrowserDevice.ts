@@ -1,0 +1,35 @@
+import { createAppStateMonitor } from '../../src/services/device/createAppStateMonitor';
+import { createLinkOpener } from '../../src/services/device/createLinkOpener';
+import { createMediaPlayer } from '../../src/services/device/createMediaPlayer';
+import { createViewCapture } from '../../src/services/device/createViewCapture';
+import type { DeviceServices } from '../../src/types/services';
+import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { createBrowserMediaFiles } from './createBrowserMediaFiles';
+import { createIndexedDbStorage } from './createIndexedDbStorage';
+
+export interface BrowserDevice
+  extends FakeDevice,
+    Pick<DeviceServices, 'player' | 'viewCapture' | 'links'> {
+  mediaFiles: ReturnType<typeof createBrowserMediaFiles>;
+}
+
+/** Real adapters where a browser has the capability, and fakes for what only a phone has. */
+export const createBrowserDevice = (): BrowserDevice => {
+  const fakes = createFakeDevice(createIndexedDbStorage());
+
+  const followBrowserNetwork = (): void =>
+    fakes.network.setConnectionType(navigator.onLine ? 'wifi' : 'none');
+  followBrowserNetwork();
+  window.addEventListener('online', followBrowserNetwork);
+  window.addEventListener('offline', followBrowserNetwork);
+  createAppStateMonitor().subscribe(fakes.appState.setActivity);
+
+  return {
+    ...fakes,
+    links: createLinkOpener(),
+    player: createMediaPlayer(),
+    viewCapture: createViewCapture(),
+    mediaFiles: createBrowserMediaFiles(fakes),
+    reloadApp: async () => window.location.reload(),
+  };
+};

@@ -1,0 +1,3 @@
+import type { FileViewer } from '../../src/types/mediaStore';
+
+export const createFakeFileViewer = (): FileViewer => ({});

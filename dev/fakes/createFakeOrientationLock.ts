@@ -1,0 +1,3 @@
+import type { OrientationLock } from '../../src/types/player';
+
+export const createFakeOrientationLock = (): OrientationLock => ({});

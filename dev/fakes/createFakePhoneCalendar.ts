@@ -1,0 +1,3 @@
+import type { PhoneCalendar } from '../../src/types/phoneCalendar';
+
+export const createFakePhoneCalendar = (): PhoneCalendar => ({});

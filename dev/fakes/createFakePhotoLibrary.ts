@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from '../../src/types/imageExport';
+
+export const createFakePhotoLibrary = (): PhotoLibrary => ({});

@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '../../src/types/biometrics';
+
+export const createFakeScreenPrivacy = (): ScreenPrivacy => ({});

@@ -1,0 +1,3 @@
+import type { ShareSheet } from '../../src/types/imageExport';
+
+export const createFakeShareSheet = (): ShareSheet => ({});

@@ -1,0 +1,3 @@
+import type { TimePicker } from '../../src/types/timePicker';
+
+export const createFakeTimePicker = (): TimePicker => ({});

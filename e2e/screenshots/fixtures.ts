@@ -1,0 +1,51 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import { signIn } from '../support/appActions';
+import { writeLocalSettings } from '../support/localRecords';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const SETTLE_TIME_MS = 300;
+
+const measureOverflow = (page: Page) =>
+  page.evaluate(() => {
+    const scrollViews = [...document.querySelectorAll('div')].filter(
+      element => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]')
+    );
+    return Math.max(0, ...scrollViews.map(view => view.scrollHeight - view.clientHeight));
+  });
+
+const findSeriousViolations = async (page: Page) => {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+};
+
+export const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+
+  /** Signs `participant` in with the project's font scale and any other `settings`. */
+  launchApp: ({ page, fontScale }, provide) =>
+    provide(async (participant, settings = {}) => {
+      await writeLocalSettings(page, participant.uid, { fontScale, ...settings });
+      await signIn(page, participant);
+    }),
+
+  /** Saves the page in light and dark, and checks its accessibility in both. */
+  capture: ({ page, viewport }, provide, { project }) =>
+    provide(async (name: string, { isFullHeight = false } = {}) => {
+      if (isFullHeight) {
+        const height = Math.min(viewport.height + (await measureOverflow(page)), 4000);
+        await page.setViewportSize({ width: viewport.width, height });
+      }
+      for (const colorScheme of ['dark', 'light'] as const) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE_TIME_MS);
+        const fileName = `${name}-${colorScheme}.png`;
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, fileName) });
+        expect.soft(await findSeriousViolations(page), fileName).toEqual([]);
+      }
+      if (isFullHeight) await page.setViewportSize(viewport);
+    }),
+});

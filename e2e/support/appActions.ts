@@ -1,0 +1,35 @@
+import { expect, type Page } from '@playwright/test';
+import { DEMO_PASSWORD } from '../../dev/environment';
+import { PREVIEW_URL } from './baseConfig';
+
+export const submitSignIn = async (page: Page, email: string, password = DEMO_PASSWORD) => {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+};
+
+/** Launches the app, signs in and waits for Home. */
+export const signIn = async (page: Page, { email }) => {
+  await page.goto('/');
+  await submitSignIn(page, email);
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+};
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).click();
+
+export const tapButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+/** Airplane mode. The app's own files stay reachable, so `page.reload()` is an offline launch. */
+export const setOffline = async (page: Page, isOffline: boolean) => {
+  const appFiles = `${PREVIEW_URL}/**`;
+  await page.unroute(appFiles);
+  if (isOffline) {
+    await page.route(appFiles, async route => route.fulfill({ response: await route.fetch() }));
+  }
+  await page.context().setOffline(isOffline);
+};
+
+export const setAppActivity = (page: Page, activity: 'active' | 'inactive' | 'background') =>
+  page.evaluate(value => waymarkDevice.appState.setActivity(value), activity);

@@ -1,0 +1,4 @@
+export const buildGreeting = (displayName: string | undefined): string => {
+  const firstName = displayName?.trim().split(/\s+/)[0];
+  return firstName ? `Hello, ${firstName}` : 'Hello';
+};

@@ -1,0 +1,3 @@
+import type { Biometrics } from '../../types/biometrics';
+
+export const createBiometrics = (): Biometrics => ({});

@@ -1,0 +1,3 @@
+import type { FileViewer } from '../../types/mediaStore';
+
+export const createFileViewer = (): FileViewer => ({});

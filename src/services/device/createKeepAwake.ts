@@ -1,0 +1,7 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import type { KeepAwake } from '../../types/device';
+
+export const createKeepAwake = (): KeepAwake => ({
+  activate: activateKeepAwakeAsync,
+  deactivate: deactivateKeepAwake,
+});

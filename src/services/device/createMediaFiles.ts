@@ -1,0 +1,3 @@
+import type { MediaFiles } from '../../types/mediaStore';
+
+export const createMediaFiles = (): MediaFiles => ({ deleteAccountFiles: async () => {} });

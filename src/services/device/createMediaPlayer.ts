@@ -1,0 +1,3 @@
+import type { MediaPlayer } from '../../types/player';
+
+export const createMediaPlayer = (): MediaPlayer => ({});

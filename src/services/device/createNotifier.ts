@@ -1,0 +1,3 @@
+import type { Notifier } from '../../types/notifier';
+
+export const createNotifier = (): Notifier => ({ cancelAll: async () => {} });

@@ -1,0 +1,3 @@
+import type { OrientationLock } from '../../types/player';
+
+export const createOrientationLock = (): OrientationLock => ({});

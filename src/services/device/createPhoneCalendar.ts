@@ -1,0 +1,3 @@
+import type { PhoneCalendar } from '../../types/phoneCalendar';
+
+export const createPhoneCalendar = (): PhoneCalendar => ({});

@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from '../../types/imageExport';
+
+export const createPhotoLibrary = (): PhotoLibrary => ({});

@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '../../types/biometrics';
+
+export const createScreenPrivacy = (): ScreenPrivacy => ({});

@@ -1,0 +1,3 @@
+import type { ShareSheet } from '../../types/imageExport';
+
+export const createShareSheet = (): ShareSheet => ({});

@@ -1,0 +1,3 @@
+import type { TimePicker } from '../../types/timePicker';
+
+export const createTimePicker = (): TimePicker => ({});

@@ -1,0 +1,3 @@
+import type { ViewCapture } from '../../types/imageExport';
+
+export const createViewCapture = (): ViewCapture => ({});

@@ -1,0 +1,3 @@
+import type { AccountContext } from '../account/createAccountContext';
+
+export const watchTimeZone = (_context: AccountContext, _isBusy: () => boolean): void => {};

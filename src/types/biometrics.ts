@@ -1,0 +1,2 @@
+export type Biometrics = object;
+export type ScreenPrivacy = object;

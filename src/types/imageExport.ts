@@ -1,0 +1,3 @@
+export type ViewCapture = object;
+export type PhotoLibrary = object;
+export type ShareSheet = object;

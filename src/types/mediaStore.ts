@@ -1,0 +1,2 @@
+export type MediaFiles = { deleteAccountFiles(uid: string): Promise<void> };
+export type FileViewer = object;

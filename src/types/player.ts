@@ -1,0 +1,2 @@
+export type MediaPlayer = object;
+export type OrientationLock = object;

@@ -1,0 +1,3 @@
+import type { MediaFiles } from '../src/types/mediaStore';
+
+export const createFakeMediaFiles = (): MediaFiles => ({ deleteAccountFiles: async () => {} });

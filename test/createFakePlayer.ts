@@ -1,0 +1,3 @@
+import type { MediaPlayer } from '../src/types/player';
+
+export const createFakePlayer = (): MediaPlayer => ({});

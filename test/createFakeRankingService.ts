@@ -1,0 +1,3 @@
+import type { RankingService } from '../src/types/ranking';
+
+export const createFakeRankingService = (): RankingService => ({});

@@ -1,0 +1,3 @@
+import type { ViewCapture } from '../src/types/imageExport';
+
+export const createFakeViewCapture = (): ViewCapture => ({});
