@@ -66,12 +66,35 @@ const findReferenceProblems = async (firestore: Firestore, content: Content): Pr
   return problems;
 };
 
+/** A module that changes course must take its stored lessons along, or the app would hide them. */
+const findOrphanedLessonProblems = async (
+  firestore: Firestore,
+  content: Content
+): Promise<string[]> => {
+  const publishedLessonIds = new Set(content.lessons.map(lesson => lesson.id));
+  const problemsByModule = await Promise.all(
+    content.modules.map(async ({ id, courseId }, index) => {
+      const query = firestore.collection('lessons').where('moduleId', '==', id).select('courseId');
+      return (await query.get()).docs
+        .filter(lesson => lesson.get('courseId') !== courseId && !publishedLessonIds.has(lesson.id))
+        .map(
+          lesson =>
+            `modules[${index}].courseId: Lesson "${lesson.id}" is in another course; include it in the file`
+        );
+    })
+  );
+  return problemsByModule.flat();
+};
+
 /** Throws an InputError that names the path of each invalid field. */
 export const validateContent = async (firestore: Firestore, input: unknown): Promise<Content> => {
   const result = contentSchema.safeParse(input);
   if (!result.success) throw createContentError(result.error.issues.flatMap(formatIssue));
 
-  const problems = await findReferenceProblems(firestore, result.data);
+  const problems = [
+    ...(await findReferenceProblems(firestore, result.data)),
+    ...(await findOrphanedLessonProblems(firestore, result.data)),
+  ];
   if (problems.length > 0) throw createContentError(problems);
   return result.data;
 };
