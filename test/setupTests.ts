@@ -1,7 +1,10 @@
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-13T10:00:00+01:00') });
   // Many tests provoke failures that the app logs. A test may assert on this spy.
-  jest.spyOn(console, 'warn').mockImplementation(() => {}).mockClear();
+  jest
+    .spyOn(console, 'warn')
+    .mockImplementation(() => {})
+    .mockClear();
 });
 
 afterEach(() => jest.useRealTimers());

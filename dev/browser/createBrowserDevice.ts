@@ -8,8 +8,7 @@ import { createBrowserMediaFiles } from './createBrowserMediaFiles';
 import { createIndexedDbStorage } from './createIndexedDbStorage';
 
 export interface BrowserDevice
-  extends FakeDevice,
-    Pick<DeviceServices, 'player' | 'viewCapture' | 'links'> {
+  extends FakeDevice, Pick<DeviceServices, 'player' | 'viewCapture' | 'links' | 'reloadApp'> {
   mediaFiles: ReturnType<typeof createBrowserMediaFiles>;
 }
 

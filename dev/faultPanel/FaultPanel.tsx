@@ -1,3 +1,3 @@
 import type { ReactElement } from 'react';
 
-export const FaultPanel = (_props: {device: object}): ReactElement | null => null;
+export const FaultPanel = (_props: { device: object }): ReactElement | null => null;

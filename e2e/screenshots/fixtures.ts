@@ -10,7 +10,8 @@ const SETTLE_TIME_MS = 300;
 const measureOverflow = (page: Page) =>
   page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll('div')].filter(
-      element => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]')
+      element =>
+        getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]')
     );
     return Math.max(0, ...scrollViews.map(view => view.scrollHeight - view.clientHeight));
   });

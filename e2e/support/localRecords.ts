@@ -9,7 +9,10 @@ export const writeLocalRecords = async (page: Page, uid, collection, recordsById
     `waymark/${uid}/${collection}/${id}`,
     encodeRecord(record),
   ]);
-  await page.evaluate(json => waymarkDevice.storage.multiSet(JSON.parse(json)), JSON.stringify(entries));
+  await page.evaluate(
+    json => waymarkDevice.storage.multiSet(JSON.parse(json)),
+    JSON.stringify(entries)
+  );
 };
 
 export const writeLocalSettings = (page: Page, uid, overrides) =>

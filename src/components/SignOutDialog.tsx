@@ -1,3 +1,3 @@
 import type { ReactElement } from 'react';
 
-export const SignOutDialog = (_props: {onCancel: () => void}): ReactElement | null => null;
+export const SignOutDialog = (_props: { onCancel: () => void }): ReactElement | null => null;

@@ -6,7 +6,8 @@ import { showToast } from './showToast';
 export const useOpenUrl = (): ((url: string) => void) => {
   const { links } = useServices();
   return useCallback(
-    url => void links.openUrl(url).catch(() => showToast('No app on this phone can open that link.')),
+    url =>
+      void links.openUrl(url).catch(() => showToast('No app on this phone can open that link.')),
     [links]
   );
 };

@@ -14,13 +14,22 @@ const requireVariable = (name: string, value: string | undefined): string => {
 // Expo inlines a variable only where its name is written out after `process.env.`.
 export const readEnvironment = (): Environment => ({
   firebaseOptions: {
-    apiKey: requireVariable('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY),
-    projectId: requireVariable('EXPO_PUBLIC_FIREBASE_PROJECT_ID', process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
+    apiKey: requireVariable(
+      'EXPO_PUBLIC_FIREBASE_API_KEY',
+      process.env.EXPO_PUBLIC_FIREBASE_API_KEY
+    ),
+    projectId: requireVariable(
+      'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+      process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID
+    ),
     appId: requireVariable('EXPO_PUBLIC_FIREBASE_APP_ID', process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
   },
   config: {
     version: Constants.expoConfig?.version ?? '',
     websiteUrl: requireVariable('EXPO_PUBLIC_WEBSITE_URL', process.env.EXPO_PUBLIC_WEBSITE_URL),
-    passwordResetUrl: requireVariable('EXPO_PUBLIC_PASSWORD_RESET_URL', process.env.EXPO_PUBLIC_PASSWORD_RESET_URL),
+    passwordResetUrl: requireVariable(
+      'EXPO_PUBLIC_PASSWORD_RESET_URL',
+      process.env.EXPO_PUBLIC_PASSWORD_RESET_URL
+    ),
   },
 });

@@ -47,9 +47,7 @@ export const AccountRoot = ({ account, initialRoutes }: AccountRootProps): React
           <ThemedStatusBar />
           <AppLockGate>
             <PlayerHost />
-            <RootNavigator
-              initialRoutes={initialRoutes ?? getLaunchRoutes(account)}
-            />
+            <RootNavigator initialRoutes={initialRoutes ?? getLaunchRoutes(account)} />
             <ToastHost />
           </AppLockGate>
         </ThemeProvider>

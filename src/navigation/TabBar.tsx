@@ -85,6 +85,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.border,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
-  indicator: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, borderRadius: RADII.group },
+  indicator: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.group,
+  },
   selectedIndicator: { backgroundColor: colors.primaryTint },
 }));

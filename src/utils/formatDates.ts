@@ -2,7 +2,11 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-const DAY_NAMES_BY_OFFSET: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const DAY_NAMES_BY_OFFSET: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
 
 export const formatTimeOfDay = (time: number | Date, is24Hour: boolean): string =>
   format(time, is24Hour ? 'HH:mm' : 'h:mm a');

@@ -16,10 +16,23 @@ export const AccountLinks = (): ReactElement => {
   return (
     <>
       <ListGroup title="On this phone">
-        <ListRow icon={NotebookPen} title="Diary" onPress={() => navigation.navigate('StandaloneDiary')} />
-        <ListRow icon={ListChecks} title="Session history" onPress={() => navigation.navigate('SessionHistory')} />
+        <ListRow
+          icon={NotebookPen}
+          title="Diary"
+          onPress={() => navigation.navigate('StandaloneDiary')}
+        />
+        <ListRow
+          icon={ListChecks}
+          title="Session history"
+          onPress={() => navigation.navigate('SessionHistory')}
+        />
         <ListRow icon={Settings} title="Settings" onPress={() => navigation.navigate('Settings')} />
-        <ListRow icon={LogOut} tone="danger" title="Sign out" onPress={() => setIsSigningOut(true)} />
+        <ListRow
+          icon={LogOut}
+          tone="danger"
+          title="Sign out"
+          onPress={() => setIsSigningOut(true)}
+        />
       </ListGroup>
       {isSigningOut && <SignOutDialog onCancel={() => setIsSigningOut(false)} />}
     </>

@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
 import { AccountLinks } from './AccountLinks';
 
@@ -40,10 +41,10 @@ export const FirstLoadScreen = ({ hasFailed }: FirstLoadScreenProps): ReactEleme
   return (
     <Screen header={<ScreenHeader eyebrow="Fetching your trainings" title="Welcome" />}>
       <View role="progressbar" aria-label="Loading your trainings" style={styles.cards}>
-        <Skeleton height={168} />
-        <Skeleton height={196} />
-        <Skeleton height={96} />
-        <Skeleton height={112} />
+        <Skeleton radius={RADII.card} height={168} />
+        <Skeleton radius={RADII.card} height={196} />
+        <Skeleton radius={RADII.card} height={96} />
+        <Skeleton radius={RADII.card} height={112} />
       </View>
     </Screen>
   );

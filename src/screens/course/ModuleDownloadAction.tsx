@@ -1,3 +1,6 @@
 import type { ReactElement } from 'react';
 
-export const ModuleDownloadAction = (_props: {moduleId: string; lessonIds: string[]}): ReactElement | null => null;
+export const ModuleDownloadAction = (_props: {
+  moduleId: string;
+  lessonIds: string[];
+}): ReactElement | null => null;

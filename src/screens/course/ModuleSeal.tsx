@@ -1,3 +1,7 @@
 import type { ReactElement } from 'react';
 
-export const ModuleSeal = (_props: {moduleId: string; completedCount: number; lessonCount: number}): ReactElement | null => null;
+export const ModuleSeal = (_props: {
+  moduleId: string;
+  completedCount: number;
+  lessonCount: number;
+}): ReactElement | null => null;

@@ -21,8 +21,18 @@ export const HomeHeader = (): ReactElement => {
       title={buildGreeting(displayName)}
       actions={
         <>
-          <IconButton icon={Award} label="Progress" onPress={() => navigation.navigate('Progress')} />
-          <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            variant="surface"
+            icon={Award}
+            label="Progress"
+            onPress={() => navigation.navigate('Progress')}
+          />
+          <IconButton
+            variant="surface"
+            icon={Settings}
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
         </>
       }
     />

@@ -28,7 +28,11 @@ export const HomeScreen = (): ReactElement => {
   return (
     <Screen header={<HomeHeader />} {...refreshControl}>
       <StorageFailureStrip />
-      <FreshnessStrip fetchedAt={fetchedAt} hasFailed={hasFailed} onRetry={refreshControl.onRefresh} />
+      <FreshnessStrip
+        fetchedAt={fetchedAt}
+        hasFailed={hasFailed}
+        onRetry={refreshControl.onRefresh}
+      />
       <RunningSessionCard />
       <ContinueCard />
       <QuestionCard />

@@ -1,3 +1,3 @@
 import type { ReactElement } from 'react';
 
-export const DownloadPill = (_props: {lessonId: string}): ReactElement | null => null;
+export const DownloadPill = (_props: { lessonId: string }): ReactElement | null => null;

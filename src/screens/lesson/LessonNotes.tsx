@@ -1,3 +1,3 @@
 import type { ReactElement } from 'react';
 
-export const LessonNotes = (_props: {lessonId: string}): ReactElement | null => null;
+export const LessonNotes = (_props: { lessonId: string }): ReactElement | null => null;

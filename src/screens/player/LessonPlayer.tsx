@@ -1,3 +1,8 @@
 import type { ReactElement } from 'react';
 
-export const LessonPlayer = (_props: {lessonId: string; startSec?: number; shouldPlay?: boolean; onLessonChange: (lessonId: string) => void}): ReactElement | null => null;
+export const LessonPlayer = (_props: {
+  lessonId: string;
+  startSec?: number;
+  shouldPlay?: boolean;
+  onLessonChange: (lessonId: string) => void;
+}): ReactElement | null => null;

@@ -8,7 +8,9 @@ const toActivity = (status: AppStateStatus): AppActivity =>
 export const createAppStateMonitor = (): AppStateMonitor => ({
   getActivity: () => toActivity(AppState.currentState),
   subscribe: listener => {
-    const subscription = AppState.addEventListener('change', status => listener(toActivity(status)));
+    const subscription = AppState.addEventListener('change', status =>
+      listener(toActivity(status))
+    );
     return () => subscription.remove();
   },
 });

@@ -12,4 +12,13 @@ export type DownloadQueue = {
   countDownloads(): Promise<number>;
 };
 
-export const createDownloadQueue = (_context: AccountContext, _catalog: Catalog): DownloadQueue => ({ isDownloading: () => false, resolveLocalUrl: async () => undefined, reportBrokenFile: () => {}, resolveImageUrl: async () => undefined, countDownloads: async () => 0 });
+export const createDownloadQueue = (
+  _context: AccountContext,
+  _catalog: Catalog
+): DownloadQueue => ({
+  isDownloading: () => false,
+  resolveLocalUrl: async () => undefined,
+  reportBrokenFile: () => {},
+  resolveImageUrl: async () => undefined,
+  countDownloads: async () => 0,
+});

@@ -2,4 +2,7 @@ import type { AccountContext } from '../account/createAccountContext';
 
 export type NotificationScheduler = object;
 
-export const createNotificationScheduler = (_context: AccountContext, _dependencies: object): NotificationScheduler => ({});
+export const createNotificationScheduler = (
+  _context: AccountContext,
+  _dependencies: object
+): NotificationScheduler => ({});

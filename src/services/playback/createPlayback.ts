@@ -8,4 +8,9 @@ export type Playback = {
   playLessonFrom(lessonId: string, positionSec: number): void;
 };
 
-export const createPlayback = (_context: AccountContext, _dependencies: object): Playback => ({ isPlaying: () => false, pause: () => {}, getLessonPositionSec: () => 0, playLessonFrom: () => {} });
+export const createPlayback = (_context: AccountContext, _dependencies: object): Playback => ({
+  isPlaying: () => false,
+  pause: () => {},
+  getLessonPositionSec: () => 0,
+  playLessonFrom: () => {},
+});

@@ -3,4 +3,6 @@ import type { Catalog } from '../catalog/createCatalog';
 
 export type PodcastFeed = { refresh(): Promise<unknown> };
 
-export const createPodcastFeed = (_context: AccountContext, _catalog: Catalog): PodcastFeed => ({ refresh: async () => {} });
+export const createPodcastFeed = (_context: AccountContext, _catalog: Catalog): PodcastFeed => ({
+  refresh: async () => {},
+});

@@ -3,4 +3,7 @@ import type { Catalog } from '../catalog/createCatalog';
 
 export type Ranking = { hasPendingChange(): boolean; uploadNow(): Promise<void> };
 
-export const createRanking = (_context: AccountContext, _catalog: Catalog): Ranking => ({ hasPendingChange: () => false, uploadNow: async () => {} });
+export const createRanking = (_context: AccountContext, _catalog: Catalog): Ranking => ({
+  hasPendingChange: () => false,
+  uploadNow: async () => {},
+});

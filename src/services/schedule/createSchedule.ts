@@ -3,4 +3,6 @@ import type { Catalog } from '../catalog/createCatalog';
 
 export type Schedule = { refresh(): Promise<unknown> };
 
-export const createSchedule = (_context: AccountContext, _catalog: Catalog): Schedule => ({ refresh: async () => {} });
+export const createSchedule = (_context: AccountContext, _catalog: Catalog): Schedule => ({
+  refresh: async () => {},
+});

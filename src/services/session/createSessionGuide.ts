@@ -3,4 +3,7 @@ import type { Catalog } from '../catalog/createCatalog';
 
 export type SessionGuide = object;
 
-export const createSessionGuide = (_context: AccountContext, _catalog: Catalog): SessionGuide => ({});
+export const createSessionGuide = (
+  _context: AccountContext,
+  _catalog: Catalog
+): SessionGuide => ({});

@@ -9,4 +9,8 @@ export type StudyTracker = {
   reportTouch(): void;
 };
 
-export const createStudyTracker = (_context: AccountContext): StudyTracker => ({ reportPlayback: () => {}, setLessonScreenOpen: () => {}, reportTouch: () => {} });
+export const createStudyTracker = (_context: AccountContext): StudyTracker => ({
+  reportPlayback: () => {},
+  setLessonScreenOpen: () => {},
+  reportTouch: () => {},
+});

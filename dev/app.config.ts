@@ -1,0 +1,3 @@
+import 'tsx/cjs';
+
+export { default } from '../app.config';
