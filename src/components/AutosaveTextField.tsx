@@ -1,0 +1,22 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useAutosaveText } from '../hooks/useAutosaveText';
+import { TextField } from './TextField';
+
+interface AutosaveTextFieldProps extends Omit<
+  ComponentProps<typeof TextField>,
+  'value' | 'error' | 'onChangeText' | 'maxLength'
+> {
+  /** Read once. Change the field's `key` to show another record. */
+  initialText: string;
+  onSave: (text: string) => Promise<unknown>;
+}
+
+/** A multi-line field that saves on every change and enforces the text limit. */
+export const AutosaveTextField = ({
+  initialText,
+  onSave,
+  ...fieldProps
+}: AutosaveTextFieldProps): ReactElement => {
+  const textProps = useAutosaveText(initialText, onSave);
+  return <TextField multiline {...fieldProps} {...textProps} />;
+};
