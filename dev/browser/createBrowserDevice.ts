@@ -4,11 +4,12 @@ import { createMediaPlayer } from '../../src/services/device/createMediaPlayer';
 import { createViewCapture } from '../../src/services/device/createViewCapture';
 import type { DeviceServices } from '../../src/types/services';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
+import { createFakeTimePicker } from '../fakes/createFakeTimePicker';
 import { createBrowserMediaFiles } from './createBrowserMediaFiles';
 import { createIndexedDbStorage } from './createIndexedDbStorage';
 
 export interface BrowserDevice
-  extends FakeDevice, Pick<DeviceServices, 'player' | 'viewCapture' | 'links' | 'reloadApp'> {
+  extends FakeDevice, Pick<DeviceServices, 'player' | 'viewCapture' | 'links' | 'reloadApp' | 'timePicker'> {
   mediaFiles: ReturnType<typeof createBrowserMediaFiles>;
 }
 
@@ -29,6 +30,7 @@ export const createBrowserDevice = (): BrowserDevice => {
     player: createMediaPlayer(),
     viewCapture: createViewCapture(),
     mediaFiles: createBrowserMediaFiles(fakes),
+    timePicker: createFakeTimePicker(),
     reloadApp: async () => window.location.reload(),
   };
 };

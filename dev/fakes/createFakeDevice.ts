@@ -13,7 +13,6 @@ import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeScreenPrivacy } from './createFakeScreenPrivacy';
 import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeStorage } from './createFakeStorage';
-import { createFakeTimePicker } from './createFakeTimePicker';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
@@ -37,6 +36,5 @@ export const createFakeDevice = (storage: KeyValueStorage) => {
     shareSheet: createFakeShareSheet(),
     biometrics: createFakeBiometrics(appState),
     screenPrivacy: createFakeScreenPrivacy(),
-    timePicker: createFakeTimePicker(),
   };
 };

@@ -1,3 +1,0 @@
-import type { TimePicker } from '../../src/types/timePicker';
-
-export const createFakeTimePicker = (): TimePicker => ({});
