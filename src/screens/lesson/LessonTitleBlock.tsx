@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GradientView } from '../../components/GradientView';
+import { RidgeArtwork } from '../../components/RidgeArtwork';
+import { Typography } from '../../components/Typography';
+import type { LessonLocation } from '../../domain/course';
+import { formatLessonLength, formatLessonNumber } from '../../domain/lessonLabels';
+import { RADII } from '../../theme/radii';
+import { SPACING } from '../../theme/spacing';
+import { DownloadPill } from './DownloadPill';
+
+interface LessonTitleBlockProps {
+  location: LessonLocation;
+}
+
+export const LessonTitleBlock = ({ location }: LessonTitleBlockProps): ReactElement => {
+  const { course, lesson } = location;
+
+  return (
+    <View style={styles.block}>
+      {!lesson.videoUrl && (
+        <GradientView style={styles.artwork}>
+          <RidgeArtwork seed={course.id} />
+        </GradientView>
+      )}
+      <Typography variant="caption" weight="semibold" color="primary">
+        {formatLessonNumber(location)} · {formatLessonLength(lesson)}
+      </Typography>
+      <Typography role="heading" variant="statistic">
+        {lesson.title}
+      </Typography>
+      <DownloadPill lessonId={lesson.id} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: { gap: 6 },
+  artwork: {
+    aspectRatio: 3,
+    marginTop: -SPACING.md,
+    marginBottom: SPACING.md,
+    borderRadius: RADII.group,
+    overflow: 'hidden',
+  },
+});
