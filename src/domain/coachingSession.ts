@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { idSchema, timestampSchema } from './contentDocuments';
+import { isBlankText } from './textLimit';
 
 export const plannedPhaseSchema = z.object({ name: z.string(), plannedSec: z.number().positive() });
 
@@ -33,7 +34,8 @@ export const getSessionDurationSec = (session: CoachingSession): number =>
     ? sumValues(session.phaseTimes)
     : Math.floor((session.endedAt - session.startedAt) / 1000);
 
-export const hasText = (text: string | undefined): text is string => !!text?.trim();
+export const hasText = (text: string | undefined): text is string =>
+  text !== undefined && !isBlankText(text);
 
 export const applyDebrief = (
   session: CoachingSession,

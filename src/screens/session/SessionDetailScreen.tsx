@@ -1,3 +1,85 @@
-import type { ReactElement } from 'react';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { BackHeader } from '../../components/BackHeader';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { showToast } from '../../components/showToast';
+import { StorageFailureStrip } from '../../components/StorageFailureStrip';
+import { isGuidedSession } from '../../domain/coachingSession';
+import { useAccount } from '../../hooks/useAccount';
+import type { ScreenProps } from '../../types/navigation';
+import { DebriefFields } from './DebriefFields';
+import { PhaseTimesChart } from './PhaseTimesChart';
+import { SessionFields } from './SessionFields';
+import { SessionGate } from './SessionGate';
+import { SessionSummaryCard } from './SessionSummaryCard';
 
-export const SessionDetailScreen = (): ReactElement | null => null;
+export const SessionDetailScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'SessionDetail'>): ReactElement => {
+  const { sessionId } = route.params;
+  const { coachingSessions } = useAccount().stores;
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const deleteSession = (): void => {
+    setIsDeleting(false);
+    navigation.goBack();
+    coachingSessions.remove(sessionId).then(
+      () => showToast('Session deleted.'),
+      () => showToast('The session couldn’t be deleted from this phone.', 'danger')
+    );
+  };
+
+  return (
+    <SessionGate sessionId={sessionId}>
+      {session => (
+        <Screen
+          key={sessionId}
+          header={
+            <>
+              <BackHeader
+                title="Session summary"
+                actions={
+                  <IconButton
+                    icon={Trash2}
+                    label="Delete session"
+                    onPress={() => setIsDeleting(true)}
+                  />
+                }
+              />
+              <StorageFailureStrip />
+            </>
+          }
+        >
+          <SessionSummaryCard session={session} />
+          {isGuidedSession(session) && (
+            <>
+              <SectionHeader title="Time per phase" />
+              <PhaseTimesChart phases={session.phases} phaseTimes={session.phaseTimes} />
+            </>
+          )}
+          <SectionHeader title="Your record" />
+          <SessionFields session={session} />
+          <SectionHeader title="Debrief" />
+          <Card>
+            <DebriefFields session={session} />
+          </Card>
+          <ConfirmDialog
+            isVisible={isDeleting}
+            isDestructive
+            icon={Trash2}
+            title="Delete this session?"
+            message="Its notes and debrief are deleted with it, for good. Seals you have earned stay."
+            confirmLabel="Delete"
+            onConfirm={deleteSession}
+            onCancel={() => setIsDeleting(false)}
+          />
+        </Screen>
+      )}
+    </SessionGate>
+  );
+};

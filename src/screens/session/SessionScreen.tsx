@@ -1,3 +1,58 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StorageFailureStrip } from '../../components/StorageFailureStrip';
+import { useAccount } from '../../hooks/useAccount';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { RunningSessionCard } from '../home/RunningSessionCard';
+import { MethodOverview } from './MethodOverview';
+import { RecentSessions } from './RecentSessions';
+import { StartCard } from './StartCard';
+import { useSessionHistory } from './useSessionHistory';
 
-export const SessionScreen = (): ReactElement | null => null;
+const DEFAULT_PLANNED_MIN = 60;
+
+export const SessionScreen = (): ReactElement => {
+  const navigation = useNavigation();
+  const { stores, sessionGuide } = useAccount();
+  const isLive = useStore(stores.liveSession, session => session !== null);
+  const history = useSessionHistory();
+  const refreshControl = useRefreshControl(() => sessionGuide.method.refresh());
+  const [plannedMin, setPlannedMin] = useState(DEFAULT_PLANNED_MIN);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Session"
+          actions={
+            <IconButton
+              icon={History}
+              label="Practice log"
+              variant="surface"
+              onPress={() => navigation.navigate('SessionHistory')}
+            />
+          }
+        />
+      }
+      {...refreshControl}
+    >
+      <StorageFailureStrip />
+      {isLive ? (
+        <RunningSessionCard />
+      ) : (
+        <StartCard
+          sessions={history.sessions}
+          plannedMin={plannedMin}
+          onPlannedMinChange={setPlannedMin}
+        />
+      )}
+      <MethodOverview plannedMin={plannedMin} />
+      <RecentSessions {...history} />
+    </Screen>
+  );
+};

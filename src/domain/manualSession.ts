@@ -1,0 +1,61 @@
+import { normalizeAlias } from './clientAlias';
+import type { CoachingSession } from './coachingSession';
+
+const MINUTE_MS = 60_000;
+const DEFAULT_DURATION_MS = 60 * MINUTE_MS;
+const DEFAULT_TIME_STEP_MS = 15 * MINUTE_MS;
+const MAX_DURATION_HOURS = 12;
+
+export interface SessionPeriod {
+  startedAt: number;
+  endedAt: number;
+}
+
+/** A session held without the guide, as the user enters it. */
+export interface ManualSession {
+  clientAlias: string;
+  period: SessionPeriod;
+  notes: string;
+}
+
+/** The hour before the last full quarter of an hour. */
+export const getDefaultPeriod = (now: number): SessionPeriod => {
+  const endedAt = now - (now % DEFAULT_TIME_STEP_MS);
+  return { startedAt: endedAt - DEFAULT_DURATION_MS, endedAt };
+};
+
+/** Moves the start and keeps the length, as a calendar does. */
+export const movePeriod = (period: SessionPeriod, startedAt: number): SessionPeriod => ({
+  startedAt,
+  endedAt: startedAt + period.endedAt - period.startedAt,
+});
+
+export const getPeriodError = (
+  { startedAt, endedAt }: SessionPeriod,
+  now: number
+): string | undefined => {
+  if (endedAt <= startedAt) return 'The session has to end after it starts.';
+  if (endedAt > now) return 'That ends in the future. Add the session once it has taken place.';
+  if (endedAt - startedAt > MAX_DURATION_HOURS * 60 * MINUTE_MS) {
+    return `That is more than ${MAX_DURATION_HOURS} hours. Check the dates.`;
+  }
+  return undefined;
+};
+
+export const createManualSession = (
+  id: string,
+  { clientAlias, period, notes }: ManualSession,
+  now: number
+): CoachingSession => {
+  if (getPeriodError(period, now)) {
+    throw new RangeError(`Invalid period from ${period.startedAt} to ${period.endedAt} at ${now}`);
+  }
+  return {
+    id,
+    clientAlias: normalizeAlias(clientAlias),
+    ...period,
+    plannedMin: Math.round((period.endedAt - period.startedAt) / MINUTE_MS),
+    phaseTimes: [],
+    notes,
+  };
+};
