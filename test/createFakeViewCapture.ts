@@ -1,3 +1,3 @@
-import type { ViewCapture } from '../src/types/imageExport';
+export const CAPTURED_URI = 'file:///cache/capture.png';
 
-export const createFakeViewCapture = (): ViewCapture => ({});
+export const createFakeViewCapture = () => ({ capturePng: jest.fn(async () => CAPTURED_URI) });

@@ -1,3 +1,52 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
+import { BackHeader } from '../../components/BackHeader';
+import { CourseSwitcher } from '../../components/CourseSwitcher';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useSelectedCourse } from '../../hooks/useCourses';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { MonthlySection } from './MonthlySection';
+import { ProgressSkeleton } from './ProgressSkeleton';
+import { RankingSection } from './RankingSection';
+import { RhythmSection } from './RhythmSection';
+import { SealsSection } from './SealsSection';
+import { useProgressRecords } from './useProgressRecords';
 
-export const ProgressScreen = (): ReactElement | null => null;
+export const ProgressScreen = (): ReactElement => {
+  const { ranking, progressSync } = useAccount();
+  const course = useSelectedCourse();
+  const { status, records, reload } = useProgressRecords();
+  const isReady = status === 'ready';
+  // The sections below the seals are drawn after the first frame.
+  const isRestVisible = useDeferredValue(isReady, false);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([
+      progressSync.uploadNow(),
+      ranking.uploadNow(),
+      course && ranking.getRows(course.runId).refresh(),
+    ])
+  );
+
+  return (
+    <Screen header={<BackHeader title="Progress" />} {...refreshControl}>
+      <CourseSwitcher />
+      {status === 'loading' && <ProgressSkeleton />}
+      {status === 'error' && (
+        <ErrorState
+          title="Can’t open your progress"
+          message="This phone’s storage didn’t answer. Nothing is lost."
+          onRetry={reload}
+        />
+      )}
+      {isReady && <SealsSection course={course} records={records} />}
+      {isRestVisible && (
+        <>
+          <RhythmSection studyDays={records.studyDays} />
+          {course && <RankingSection key={course.runId} runId={course.runId} />}
+          <MonthlySection records={records} />
+        </>
+      )}
+    </Screen>
+  );
+};

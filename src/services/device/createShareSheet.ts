@@ -1,3 +1,7 @@
+import { shareAsync } from 'expo-sharing';
 import type { ShareSheet } from '../../types/imageExport';
 
-export const createShareSheet = (): ShareSheet => ({});
+export const createShareSheet = (): ShareSheet => ({
+  sharePng: (uri, dialogTitle) =>
+    shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle }),
+});

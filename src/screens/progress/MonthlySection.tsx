@@ -1,0 +1,94 @@
+import ImageDown from 'lucide-react-native/icons/image-down';
+import Share from 'lucide-react-native/icons/share-2';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { NoticeStrip } from '../../components/NoticeStrip';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { PermissionNotice } from '../../components/PermissionNotice';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Typography } from '../../components/Typography';
+import { buildMonthlyOverview } from '../../domain/monthlyOverview';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { RADII } from '../../theme/radii';
+import { GUTTER } from '../../theme/spacing';
+import { runDetached } from '../../utils/runDetached';
+import { MonthlyCard } from './MonthlyCard';
+import { useImageExport } from './useImageExport';
+import { useMonthStepper } from './useMonthStepper';
+import type { ProgressRecords } from './useProgressRecords';
+
+interface MonthlySectionProps {
+  records: ProgressRecords;
+}
+
+const MAX_CARD_WIDTH = 420;
+
+export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement => {
+  const { studyDays, progress, sessions, seals } = records;
+  const { links } = useServices();
+  const { width: windowWidth } = useWindowDimensions();
+  const { monthStart, stepperProps } = useMonthStepper(useNow());
+  const cardRef = useRef<View>(null);
+  const { activeAction, lastSaveResult, exportImage } = useImageExport(
+    cardRef,
+    `My month of study: ${stepperProps.label}`
+  );
+  const overview = useMemo(
+    () =>
+      buildMonthlyOverview(monthStart, {
+        studyDays,
+        progress: progress.values(),
+        sessions: sessions.values(),
+        seals: seals.values(),
+      }),
+    [monthStart, studyDays, progress, sessions, seals]
+  );
+  // A multiple of 4 gives the 4:5 card a whole height, and so no blended edge in the PNG.
+  const cardWidth = Math.floor(Math.min(windowWidth - 2 * GUTTER, MAX_CARD_WIDTH) / 4) * 4;
+
+  return (
+    <>
+      <SectionHeader title="Monthly overview" />
+      <View role="group" aria-label="Monthly overview">
+        <PeriodStepper {...stepperProps} />
+        <View style={styles.frame}>
+          <MonthlyCard ref={cardRef} overview={overview} width={cardWidth} />
+        </View>
+      </View>
+      {lastSaveResult === 'denied' && (
+        <PermissionNotice
+          message="Waymark isn’t allowed to add to your photos, so the share sheet opens instead."
+          onOpenSettings={() => runDetached('Opening system settings', links.openSystemSettings())}
+        />
+      )}
+      {lastSaveResult === 'failed' && (
+        <NoticeStrip
+          tone="warning"
+          message="The image couldn’t be added to your photos, so the share sheet opened instead."
+        />
+      )}
+      <Button
+        label="Save as image"
+        icon={ImageDown}
+        isLoading={activeAction === 'save'}
+        onPress={() => void exportImage('save')}
+      />
+      <Button
+        variant="secondary"
+        label="Share"
+        icon={Share}
+        isLoading={activeAction === 'share'}
+        onPress={() => void exportImage('share')}
+      />
+      <Typography variant="caption" weight="regular" align="center">
+        The image shows only these numbers: no names, notes or diary text.
+      </Typography>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'center', borderRadius: RADII.group, overflow: 'hidden' },
+});

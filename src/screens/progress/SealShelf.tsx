@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { PressableArea } from '../../components/PressableArea';
+import { Typography } from '../../components/Typography';
+import type { SealGoal } from '../../domain/seals';
+import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+import { GoalArtwork } from './GoalArtwork';
+import { formatGoalLabel } from './sealTexts';
+
+interface SealShelfProps {
+  title: string;
+  goals: SealGoal[];
+  onSelect: (goal: SealGoal) => void;
+}
+
+const SEAL_WIDTH = 62;
+const ITEM_WIDTH = 84;
+
+const formatCaption = ({ earnedAt, completedCount, requiredCount }: SealGoal): string => {
+  if (earnedAt !== undefined) return 'Earned';
+  return requiredCount > 0 ? `${completedCount} of ${requiredCount}` : 'Soon';
+};
+
+/** A row of seals that scrolls sideways. */
+export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElement => {
+  const { fontScale } = useTheme();
+  const earnedCount = goals.filter(goal => goal.earnedAt !== undefined).length;
+
+  return (
+    <View style={styles.shelf}>
+      <View style={styles.header}>
+        <Typography variant="overline" style={styles.title}>
+          {title}
+        </Typography>
+        {earnedCount > 0 && <Typography variant="caption">{earnedCount} earned</Typography>}
+      </View>
+      <FlatList
+        horizontal
+        data={goals}
+        initialNumToRender={5}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: goal }) => (
+          <PressableArea
+            aria-label={formatGoalLabel(goal)}
+            onPress={() => onSelect(goal)}
+            style={[styles.item, { width: ITEM_WIDTH * Math.max(1, fontScale) }]}
+          >
+            <GoalArtwork goal={goal} width={SEAL_WIDTH} />
+            <Typography variant="caption" color="text" align="center" numberOfLines={2}>
+              {goal.title}
+            </Typography>
+            <Typography
+              variant="caption"
+              color={goal.earnedAt === undefined ? 'textMuted' : 'success'}
+              align="center"
+              isTabular
+              style={styles.caption}
+            >
+              {formatCaption(goal)}
+            </Typography>
+          </PressableArea>
+        )}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  shelf: { paddingTop: SPACING.lg, gap: SPACING.md },
+  header: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  title: { flex: 1 },
+  list: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.lg },
+  item: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  caption: { marginTop: 'auto' },
+});
