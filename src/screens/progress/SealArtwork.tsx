@@ -12,7 +12,7 @@ import { MARKER_PATH, SEAL_HEIGHT_RATIO, TRAIL_PATH } from './sealGeometry';
 interface SealArtworkProps {
   kind: SealKind;
   /** Without it the seal carries the logo. */
-  numeral: number | undefined;
+  numeral?: number;
   width: number;
   /** From 0 to 1 for a seal that is not earned yet; undefined for an earned one. */
   progress?: number;
