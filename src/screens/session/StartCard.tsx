@@ -29,7 +29,7 @@ export const StartCard = ({
   onPlannedMinChange,
 }: StartCardProps): ReactElement => {
   const navigation = useNavigation();
-  const { sessionGuide } = useAccount();
+  const { sessionGuide, playback } = useAccount();
   const { isLoading } = useMethod();
   const [clientAlias, setClientAlias] = useState('');
   const previous = useMemo(
@@ -40,6 +40,7 @@ export const StartCard = ({
 
   const startSession = async (): Promise<void> => {
     Keyboard.dismiss();
+    playback.pause();
     await sessionGuide.startSession({ clientAlias, plannedMin });
     navigation.navigate('LiveSession');
   };

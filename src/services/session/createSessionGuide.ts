@@ -23,11 +23,6 @@ import { createSessionClock } from './createSessionClock';
 
 const METHOD_MAX_AGE_MS = 60 * 60 * 1000;
 
-interface SessionGuideDependencies {
-  catalog: Catalog;
-  playback: { pause(): void };
-}
-
 /** A change to the live session shows at once. If its write fails, it is retried from memory. */
 export interface SessionGuide {
   /** The school's phases, in order. */
@@ -50,7 +45,7 @@ export interface SessionGuide {
 
 export const createSessionGuide = (
   context: AccountContext,
-  { catalog, playback }: SessionGuideDependencies
+  catalog: Catalog
 ): SessionGuide => {
   const { lifecycle, services } = context;
   const { liveSession, coachingSessions } = context.stores;
@@ -111,7 +106,6 @@ export const createSessionGuide = (
         phases,
         clock.readTime()
       );
-      playback.pause();
       runDetached('Storing the live session', liveSession.set(session));
     },
 
