@@ -1,3 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { Screen } from '../../components/Screen';
+import { SearchHeader } from '../../components/SearchHeader';
+import { LessonSearchResults } from './LessonSearchResults';
 
-export const LessonSearchScreen = (): ReactElement | null => null;
+export const LessonSearchScreen = (): ReactElement => {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  return (
+    <Screen
+      header={<SearchHeader label="Search lessons" value={query} onChangeText={setQuery} />}
+      isScrollable={false}
+      isPadded={false}
+    >
+      <LessonSearchResults query={deferredQuery} />
+    </Screen>
+  );
+};

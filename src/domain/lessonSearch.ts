@@ -1,0 +1,95 @@
+import type { Lesson } from './course';
+import { hasAllTerms, normalizeText, parseSearchTerms } from './textSearch';
+
+export interface LessonSearchEntry {
+  lesson: Lesson;
+  normalizedTitle: string;
+  /** The lesson's text without Markdown syntax; empty until it is added. */
+  text: string;
+}
+
+export interface LessonSearchIndex {
+  addText(lessonIndex: number, markdown: string): void;
+  /** The lessons that contain every term. Title matches come first, each group in course order. */
+  search(terms: string[]): LessonSearchEntry[];
+}
+
+const TABLE_OR_RULE_LINE_PATTERN = /^[ |:*_=`-]{3,}\r?$|^```.*/gm;
+const LINE_PREFIX_PATTERN = /^[ \t]*(?:(?:#{1,6}|[-*+]|\d+[.)]) +|> ?)+/gm;
+const LINK_PATTERN = /!?\[([^[\]]*)\]\([^()]*\)/g;
+const EMPHASIS_PATTERN = /([*~`]{1,3})([^\s*~`](?:[^*~`]*[^\s*~`])?)\1/g;
+const UNDERSCORE_EMPHASIS_PATTERN = /\b(_{1,3})([^\s_](?:[^_]*[^\s_])?)\1\b/g;
+const ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
+
+/** An approximation of the rendered text; parsing a whole catalog would take too long. */
+export const stripMarkdown = (markdown: string): string =>
+  markdown
+    .replace(TABLE_OR_RULE_LINE_PATTERN, '')
+    .replace(LINE_PREFIX_PATTERN, '')
+    .replace(LINK_PATTERN, '$1')
+    .replace(EMPHASIS_PATTERN, '$2')
+    .replace(UNDERSCORE_EMPHASIS_PATTERN, '$2')
+    .replace(ESCAPE_PATTERN, '$1')
+    .replaceAll('|', ' ');
+
+/**
+ * An inverted index. A term has no whitespace, so it occurs in a text only inside one word, and a
+ * search scans the distinct words instead of every text.
+ */
+export const createLessonSearchIndex = (lessons: Lesson[]): LessonSearchIndex => {
+  const lessonIndexesByWord = new Map<string, number[]>();
+  // A keystroke changes one term of the query, so the others are not searched again.
+  const flagsByTerm = new Map<string, Uint8Array>();
+  const entries = lessons.map(lesson => ({
+    lesson,
+    normalizedTitle: normalizeText(lesson.title),
+    text: '',
+  }));
+
+  /** One flag per lesson: 1 when its text contains `term`. */
+  const findTextMatches = (term: string): Uint8Array => {
+    const cachedFlags = flagsByTerm.get(term);
+    if (cachedFlags) return cachedFlags;
+
+    const flags = new Uint8Array(entries.length);
+    lessonIndexesByWord.forEach((lessonIndexes, word) => {
+      if (!word.includes(term)) return;
+      // Without a JIT, a counted loop is several times faster than an iterator.
+      for (let index = 0; index < lessonIndexes.length; index += 1) {
+        flags[lessonIndexes[index] ?? -1] = 1;
+      }
+    });
+    flagsByTerm.set(term, flags);
+    return flags;
+  };
+
+  return {
+    addText: (lessonIndex, markdown) => {
+      const entry = entries[lessonIndex];
+      if (!entry) throw new RangeError(`lessonIndex ${lessonIndex} is not below ${entries.length}`);
+      flagsByTerm.clear();
+      const text = stripMarkdown(markdown);
+      entries[lessonIndex] = { ...entry, text };
+      for (const word of parseSearchTerms(text)) {
+        const lessonIndexes = lessonIndexesByWord.get(word);
+        if (lessonIndexes) lessonIndexes.push(lessonIndex);
+        else lessonIndexesByWord.set(word, [lessonIndex]);
+      }
+    },
+
+    search: terms => {
+      if (terms.length === 0) return [];
+      let matchedIndexes = [...entries.keys()];
+      for (const term of terms) {
+        const flags = findTextMatches(term);
+        matchedIndexes = matchedIndexes.filter(
+          index => flags[index] === 1 || entries[index]?.normalizedTitle.includes(term)
+        );
+      }
+      const matches = matchedIndexes.flatMap(index => entries[index] ?? []);
+      const isTitleMatch = (entry: LessonSearchEntry): boolean =>
+        hasAllTerms(entry.normalizedTitle, terms);
+      return [...matches.filter(isTitleMatch), ...matches.filter(entry => !isTitleMatch(entry))];
+    },
+  };
+};
