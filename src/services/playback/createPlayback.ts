@@ -1,16 +1,179 @@
+import { createStore } from 'zustand/vanilla';
+import type { PodcastEpisode } from '../../domain/contentDocuments';
+import { getResumePositionSec, needsRewind, type SavedPosition } from '../../domain/playback';
+import type { ReadonlyStore } from '../../store/createRecordStore';
+import type { Unsubscribe } from '../../types/device';
+import { createEmitter } from '../../utils/createEmitter';
 import type { AccountContext } from '../account/createAccountContext';
+import type { Catalog } from '../catalog/createCatalog';
+import type { DownloadQueue } from '../downloads/createDownloadQueue';
+import { createPlayerController } from './createPlayerController';
+import { createSleepTimer, type SleepTimer } from './createSleepTimer';
+import { createSourceLoader } from './createSourceLoader';
+import type { PlaybackItem, PlaybackState } from './playbackState';
+import { EMPTY_PLAYBACK_STATE, holdsItem } from './playbackState';
+import { type RecorderDependencies, recordPlayback } from './recordPlayback';
 
-export type Playback = {
-  isPlaying(): boolean;
+interface PlaybackDependencies extends RecorderDependencies {
+  catalog: Catalog;
+  downloads: DownloadQueue;
+}
+
+interface AutoplayTransition {
+  previousLessonId: string;
+  nextLessonId: string;
+}
+
+/** The one player of lessons and podcast episodes. */
+export interface Playback {
+  state: ReadonlyStore<PlaybackState>;
+  sleepTimer: SleepTimer;
+  /** Without `shouldPlay` it loads the lesson paused, unless another item is playing. */
+  openLesson(lessonId: string, options?: { startSec?: number; shouldPlay?: boolean }): void;
+  /** Unloads the lesson if it was opened and never played. */
+  releaseLesson(lessonId: string): void;
+  playLessonFrom(lessonId: string, positionSec: number): void;
+  playEpisode(episode: PodcastEpisode): void;
+  /** Also retries after a failure. */
+  play(): void;
   pause(): void;
+  seek(positionSec: number): void;
+  skip(offsetSec: number): void;
+  stop(): void;
+  setFullscreen(isFullscreen: boolean): void;
+  isPlaying(): boolean;
   /** The player's position when it holds the lesson, or else the saved one. */
   getLessonPositionSec(lessonId: string): number;
-  playLessonFrom(lessonId: string, positionSec: number): void;
-};
+  subscribeToAutoplay(listener: (transition: AutoplayTransition) => void): Unsubscribe;
+}
 
-export const createPlayback = (_context: AccountContext, _dependencies: object): Playback => ({
-  isPlaying: () => false,
-  pause: () => {},
-  getLessonPositionSec: () => 0,
-  playLessonFrom: () => {},
-});
+export const createPlayback = (
+  context: AccountContext,
+  dependencies: PlaybackDependencies
+): Playback => {
+  const { services, stores, lifecycle } = context;
+  const { catalog, downloads, podcast } = dependencies;
+  const store = createStore<PlaybackState>(() => EMPTY_PLAYBACK_STATE);
+  const loader = createSourceLoader(context, store, downloads);
+  const controller = createPlayerController(context, store, loader);
+  recordPlayback(context, store, controller, dependencies);
+  const sleepTimer = createSleepTimer(controller);
+  const autoplayTransitions = createEmitter<AutoplayTransition>();
+
+  const holdsLesson = (lessonId: string): boolean =>
+    holdsItem(store.getState(), 'lesson', lessonId);
+
+  const findLessonItem = (id: string): PlaybackItem | undefined => {
+    const location = catalog.findLesson(id);
+    if (!location?.lesson.videoUrl) return undefined;
+    const { title, videoUrl: url, durationSec } = location.lesson;
+    return { kind: 'lesson', id, title, subtitle: location.module.title, url, durationSec };
+  };
+
+  const getSavedPosition = ({ kind, id }: PlaybackItem): SavedPosition | undefined =>
+    kind === 'lesson' ? stores.progress.get(id) : podcast.progress.get(id);
+
+  const getResumeSec = (item: PlaybackItem): number =>
+    getResumePositionSec(getSavedPosition(item), item.durationSec, Date.now());
+
+  const play = (): void => {
+    const { item, isPlaying, positionSec } = store.getState();
+    if (!item || isPlaying) return;
+    // The rewind also applies to an item that stayed in the player since it was paused.
+    const saved = getSavedPosition(item);
+    if (saved?.positionSec === Math.floor(positionSec) && needsRewind(saved, Date.now())) {
+      controller.moveTo(getResumeSec(item));
+    }
+    controller.play();
+  };
+
+  const stop = (): void => {
+    controller.stop();
+    sleepTimer.set('off');
+  };
+
+  const openLesson: Playback['openLesson'] = (lessonId, { startSec, shouldPlay } = {}) => {
+    const item = findLessonItem(lessonId);
+    if (!item) return;
+    if (holdsLesson(lessonId)) {
+      if (startSec !== undefined) controller.moveTo(startSec);
+    } else if (shouldPlay || !store.getState().isPlaying) {
+      controller.open(item, startSec ?? getResumeSec(item));
+    }
+    if (shouldPlay) (startSec === undefined ? play : controller.play)();
+  };
+
+  const playNextLesson = (): void => {
+    if (sleepTimer.state.getState().setting === 'endOfItem') return sleepTimer.set('off');
+    const { item } = store.getState();
+    if (item?.kind !== 'lesson' || !stores.settings.getState().autoplayNext) return;
+    const nextLesson = catalog.findLesson(item.id)?.nextLesson;
+    if (!nextLesson?.videoUrl) return;
+    openLesson(nextLesson.id, { shouldPlay: true });
+    autoplayTransitions.emit({ previousLessonId: item.id, nextLessonId: nextLesson.id });
+  };
+
+  const applyRate = (): void => services.player.setRate(stores.settings.getState().playbackRate);
+
+  const followCatalog = (): void => {
+    const { item } = store.getState();
+    if (item?.kind === 'lesson') {
+      const currentItem = findLessonItem(item.id);
+      if (currentItem) store.setState({ item: currentItem });
+      else stop();
+    } else if (!catalog.hasTraining()) {
+      stop();
+    }
+  };
+
+  const followRemotePosition: Parameters<typeof stores.progress.subscribe>[0] = (
+    next,
+    previous
+  ) => {
+    const { item, isPlaying, positionSec } = store.getState();
+    if (item?.kind !== 'lesson' || isPlaying) return;
+    const savedSec = next.records.get(item.id)?.positionSec ?? 0;
+    const hasChanged = savedSec !== (previous.records.get(item.id)?.positionSec ?? 0);
+    if (hasChanged && savedSec !== Math.floor(positionSec)) controller.moveTo(getResumeSec(item));
+  };
+
+  applyRate();
+  controller.subscribe(event => {
+    if (event.type === 'ended') playNextLesson();
+  });
+  lifecycle.onDispose(stores.settings.subscribe(applyRate));
+  lifecycle.onDispose(stores.progress.subscribe(followRemotePosition));
+  lifecycle.onDispose(catalog.courses.subscribe(followCatalog));
+  lifecycle.onDispose(stop);
+
+  return {
+    state: store,
+    sleepTimer,
+    openLesson,
+    play,
+    stop,
+    pause: controller.pause,
+    seek: controller.seek,
+    subscribeToAutoplay: autoplayTransitions.subscribe,
+    skip: offsetSec => controller.seek(store.getState().positionSec + offsetSec),
+    releaseLesson: lessonId => {
+      if (holdsLesson(lessonId) && !store.getState().hasStarted) stop();
+    },
+    playLessonFrom: (lessonId, startSec) => openLesson(lessonId, { startSec, shouldPlay: true }),
+    playEpisode: ({ id, title, audioUrl: url }) => {
+      if (!holdsItem(store.getState(), 'episode', id)) {
+        const durationSec = podcast.progress.get(id)?.durationSec ?? 0;
+        const item = { kind: 'episode', id, title, subtitle: 'Podcast', url, durationSec } as const;
+        controller.open(item, getResumeSec(item));
+        podcast.markSeen([id]);
+      }
+      play();
+    },
+    setFullscreen: isFullscreen => store.setState({ isFullscreen }),
+    isPlaying: () => store.getState().isPlaying,
+    getLessonPositionSec: lessonId =>
+      holdsLesson(lessonId)
+        ? Math.floor(store.getState().positionSec)
+        : (stores.progress.get(lessonId)?.positionSec ?? 0),
+  };
+};

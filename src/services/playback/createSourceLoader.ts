@@ -1,0 +1,125 @@
+import { logWarning } from '../../utils/logWarning';
+import type { AccountContext } from '../account/createAccountContext';
+import type { DownloadQueue } from '../downloads/createDownloadQueue';
+import { createWatchdog, type Watchdog } from './createWatchdog';
+import type { PlaybackItem, PlaybackStore } from './playbackState';
+
+const LOAD_TIMEOUTS_MS = { local: 10_000, stream: 30_000 };
+const MAX_RELOAD_COUNT = 1;
+const AUTO_RESUME_WINDOW_MS = 5 * 60_000;
+
+/** Loads the store's item at the store's position: the local file first, then the stream. */
+export interface SourceLoader {
+  /** Treats a timeout as a failure of the source. */
+  watchdog: Watchdog;
+  /** Undefined when the player holds no usable source of the item. */
+  getSourceKind(): 'local' | 'stream' | undefined;
+  /** `ignoresConnectivity` attempts the stream even when the OS reports no connection. */
+  load(options?: { ignoresConnectivity: boolean }): void;
+  handleFailure(): void;
+  /** The source has proved to work, so a later failure gets a reload again. */
+  resetReloadCount(): void;
+  unload(): void;
+}
+
+export const createSourceLoader = (
+  { services: { player }, lifecycle }: AccountContext,
+  store: PlaybackStore,
+  downloads: DownloadQueue
+): SourceLoader => {
+  let sourceKind: ReturnType<SourceLoader['getSourceKind']>;
+  let loadId = 0;
+  let reloadCount = 0;
+  let isLocalFileBroken = false;
+  let interruptedAt = -Infinity;
+
+  const isOffline = (): boolean => lifecycle.connectivity.getState().connectionType === 'none';
+
+  const releaseSource = (): number => {
+    sourceKind = undefined;
+    watchdog.cancel();
+    return (loadId += 1);
+  };
+
+  const unload = (): void => {
+    releaseSource();
+    player.unload();
+  };
+
+  const showFailure = (): void => {
+    unload();
+    interruptedAt = store.getState().isPlaying ? Date.now() : -Infinity;
+    store.setState({ status: isOffline() ? 'offline' : 'failed', isPlaying: false });
+  };
+
+  const findLocalUrl = async ({ kind, id }: PlaybackItem): Promise<string | undefined> => {
+    if (kind !== 'lesson' || isLocalFileBroken) return undefined;
+    try {
+      return await downloads.resolveLocalUrl(id);
+    } catch (error) {
+      logWarning(`Resolving the local file of lesson "${id}" failed`, error);
+      return undefined;
+    }
+  };
+
+  const loadSource = async (ignoresConnectivity = false): Promise<void> => {
+    const { item } = store.getState();
+    if (!item) return;
+    const currentLoadId = releaseSource();
+    player.pause();
+    store.setState({ status: 'loading' });
+
+    const localUrl = await findLocalUrl(item);
+    if (currentLoadId !== loadId) return;
+    if (!localUrl && isOffline() && !ignoresConnectivity) return showFailure();
+
+    sourceKind = localUrl ? 'local' : 'stream';
+    watchdog.start(LOAD_TIMEOUTS_MS[sourceKind]);
+    const source = { url: localUrl ?? item.url, title: item.title, subtitle: item.subtitle };
+    player.load(source, store.getState().positionSec);
+  };
+
+  const load: SourceLoader['load'] = options => {
+    reloadCount = 0;
+    isLocalFileBroken = false;
+    void loadSource(options?.ignoresConnectivity);
+  };
+
+  const handleFailure = (): void => {
+    const { item, status, isPlaying } = store.getState();
+    if (!item) return;
+    if (sourceKind === 'local') {
+      isLocalFileBroken = true;
+      downloads.reportBrokenFile(item.id);
+      void loadSource();
+    } else if (!isPlaying && status !== 'loading') {
+      // A paused stream's connection may expire. It loads again when playback resumes.
+      releaseSource();
+      store.setState({ status: status === 'ended' ? status : 'ready' });
+    } else if (reloadCount < MAX_RELOAD_COUNT) {
+      reloadCount += 1;
+      void loadSource();
+    } else {
+      showFailure();
+    }
+  };
+
+  const watchdog = createWatchdog(handleFailure);
+
+  lifecycle.onReconnect(() => {
+    if (store.getState().status !== 'offline') return;
+    store.setState({ isPlaying: Date.now() - interruptedAt < AUTO_RESUME_WINDOW_MS });
+    load();
+  });
+
+  return {
+    watchdog,
+    load,
+    unload,
+    handleFailure,
+    getSourceKind: () => sourceKind,
+    resetReloadCount: () => {
+      reloadCount = 0;
+    },
+  };
+};
