@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { EventScreen } from '../screens/calendar/EventScreen';
 import { LessonSearchScreen } from '../screens/course/LessonSearchScreen';
+import { DiaryAnswerScreen } from '../screens/diary/DiaryAnswerScreen';
+import { LessonNoteScreen } from '../screens/diary/LessonNoteScreen';
 import { DiaryEntryScreen } from '../screens/diary/DiaryEntryScreen';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { DiarySearchScreen } from '../screens/diary/DiarySearchScreen';
@@ -69,6 +71,8 @@ export const RootNavigator = ({ initialRoutes }: RootNavigatorProps): ReactEleme
         <Stack.Screen name="AddSession" component={AddSessionScreen} />
         <Stack.Screen name="StandaloneDiary" component={DiaryScreen} />
         <Stack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
+        <Stack.Screen name="DiaryAnswer" component={DiaryAnswerScreen} />
+        <Stack.Screen name="LessonNote" component={LessonNoteScreen} />
         <Stack.Screen name="DiarySearch" component={DiarySearchScreen} />
         <Stack.Screen name="WeeklyReview" component={WeeklyReviewScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />

@@ -25,6 +25,8 @@ export type StackParams = {
   /** The diary of a user who has no training, and so no tabs. */
   StandaloneDiary: undefined;
   DiaryEntry: { entryId?: string };
+  DiaryAnswer: { promptId: string };
+  LessonNote: { noteId: string };
   DiarySearch: undefined;
   WeeklyReview: { weekStart: string };
   Progress: undefined;

@@ -2,6 +2,7 @@ import type { AuthUser } from '../../types/backend';
 import type { Services } from '../../types/services';
 import type { Catalog } from '../catalog/createCatalog';
 import { createCatalog } from '../catalog/createCatalog';
+import { preloadDiaryStores } from '../diary/preloadDiaryStores';
 import type { DownloadQueue } from '../downloads/createDownloadQueue';
 import { createDownloadQueue } from '../downloads/createDownloadQueue';
 import type { AppLock } from '../lock/createAppLock';
@@ -79,6 +80,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
     podcast,
   });
   const schedule = createSchedule(context, catalog);
+  preloadDiaryStores(context);
   watchTimeZone(
     context,
     () => playback.isPlaying() || downloads.isDownloading() || !!stores.liveSession.getState()
