@@ -8,15 +8,18 @@ interface AutosaveTextFieldProps extends Omit<
 > {
   /** Read once. Change the field's `key` to show another record. */
   initialText: string;
+  /** The text of other fields that share the limit with this one. */
+  siblingText?: string;
   onSave: (text: string) => Promise<unknown>;
 }
 
 /** A multi-line field that saves on every change and enforces the text limit. */
 export const AutosaveTextField = ({
   initialText,
+  siblingText,
   onSave,
   ...fieldProps
 }: AutosaveTextFieldProps): ReactElement => {
-  const textProps = useAutosaveText(initialText, onSave);
+  const textProps = useAutosaveText(initialText, onSave, siblingText);
   return <TextField multiline {...fieldProps} {...textProps} />;
 };

@@ -13,3 +13,12 @@ export const lessonNoteSchema = z.object({
 });
 
 export type LessonNote = z.infer<typeof lessonNoteSchema>;
+
+/** In the order of the video, and then in the order of writing. */
+export const listLessonNotes = (notes: Iterable<LessonNote>, lessonId: string): LessonNote[] =>
+  [...notes]
+    .filter(note => note.lessonId === lessonId)
+    .sort(
+      (left, right) =>
+        (left.positionSec ?? 0) - (right.positionSec ?? 0) || left.createdAt - right.createdAt
+    );

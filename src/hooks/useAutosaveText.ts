@@ -11,17 +11,19 @@ export interface AutosaveTextProps {
 /**
  * Props for a `TextField` that calls `saveText` on every change. A change over the text limit is
  * rejected whole, with an error. After a failed write the text stays; show `StorageFailureStrip`.
- * `initialText` is read once, so mount the field after its record has loaded.
+ * `initialText` is read once, so mount the field after its record has loaded. `siblingText` is the
+ * text of other fields that share the limit with this one.
  */
 export const useAutosaveText = (
   initialText: string,
-  saveText: (text: string) => Promise<unknown>
+  saveText: (text: string) => Promise<unknown>,
+  siblingText = ''
 ): AutosaveTextProps => {
   const [value, setValue] = useState(initialText);
   const [error, setError] = useState<string>();
 
   const onChangeText = (text: string): void => {
-    const limitError = getTextLimitError(text);
+    const limitError = getTextLimitError(siblingText + text);
     setError(limitError);
     if (limitError) return;
     setValue(text);

@@ -1,3 +1,65 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { BackHeader } from '../../components/BackHeader';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { Tag } from '../../components/Tag';
+import { Typography } from '../../components/Typography';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatTime } from '../../hooks/useFormatTime';
+import { useNow } from '../../hooks/useNow';
+import { useRecordStore } from '../../hooks/useRecordStore';
+import { SPACING } from '../../theme/spacing';
+import type { ScreenProps } from '../../types/navigation';
+import { formatDay } from '../../utils/formatDates';
+import { DeleteRecordButton } from './DeleteRecordButton';
+import { useDeleteAndGoBack } from './useDeleteAndGoBack';
 
-export const DiaryAnswerScreen = (): ReactElement | null => null;
+/** Shows the stored answer alone, so it works after the prompt has left the cache. */
+export const DiaryAnswerScreen = ({ route }: ScreenProps<'DiaryAnswer'>): ReactElement => {
+  const { promptId } = route.params;
+  const { stores } = useAccount();
+  const formatTime = useFormatTime();
+  const now = useNow();
+  const answer = useRecordStore(stores.promptAnswers, state => state.records.get(promptId));
+  const deleteAnswer = useDeleteAndGoBack(stores.promptAnswers, promptId);
+
+  if (!answer) {
+    return (
+      <Screen header={<BackHeader title="Your answer" />}>
+        <EmptyState
+          icon={MessageCircle}
+          title="Answer removed"
+          message="It is no longer in your diary."
+        />
+      </Screen>
+    );
+  }
+
+  const deleteButton = <DeleteRecordButton recordName="answer" onDelete={deleteAnswer} />;
+
+  return (
+    <Screen header={<BackHeader title="Your answer" actions={deleteButton} />}>
+      <Card style={styles.card}>
+        <Typography variant="overline">
+          {formatDay(answer.answeredAt, now)} · {formatTime(answer.answeredAt)}
+        </Typography>
+        <Typography role="heading" variant="title">
+          {answer.question}
+        </Typography>
+        {answer.choice ? <Tag tone="primary" label={answer.choice} /> : null}
+        {answer.text ? (
+          <Typography color="text" selectable>
+            {answer.text}
+          </Typography>
+        ) : null}
+      </Card>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.xl },
+});

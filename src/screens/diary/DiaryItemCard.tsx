@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { Typography } from '../../components/Typography';
+import type { DiaryItem } from '../../domain/diaryItems';
+import { SPACING } from '../../theme/spacing';
+import type { Tone } from '../../theme/tones';
+import { TONES } from '../../theme/tones';
+import { formatClock } from '../../utils/formatText';
+import { formatWeek } from './formatDiaryText';
+
+interface DiaryItemCardProps {
+  item: DiaryItem;
+  timeLabel: string;
+  onOpen: (item: DiaryItem) => void;
+  children: ReactNode;
+}
+
+const APPEARANCES: Record<DiaryItem['kind'], { label: string; icon: LucideIcon; tone: Tone }> = {
+  entry: { label: 'Entry', icon: PenLine, tone: 'primary' },
+  review: { label: 'Review', icon: CalendarCheck, tone: 'accent' },
+  answer: { label: 'Answer', icon: MessageCircle, tone: 'warning' },
+  lessonNote: { label: 'Lesson note', icon: CirclePlay, tone: 'accent' },
+  debrief: { label: 'Session debrief', icon: Users, tone: 'success' },
+  sessionNotes: { label: 'Session notes', icon: Users, tone: 'success' },
+};
+
+const formatKind = (item: DiaryItem): string => {
+  const { label } = APPEARANCES[item.kind];
+  if (item.kind === 'review') return `${label} of ${formatWeek(item.weekStart, item.time)}`;
+  if (item.kind === 'lessonNote' && item.positionSec !== undefined) {
+    return `${label} at ${formatClock(item.positionSec)}`;
+  }
+  return label;
+};
+
+export const DiaryItemCard = ({
+  item,
+  timeLabel,
+  onOpen,
+  children,
+}: DiaryItemCardProps): ReactElement => {
+  const { icon, tone } = APPEARANCES[item.kind];
+
+  return (
+    <Card onPress={() => onOpen(item)} style={styles.card}>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.content}>
+        <View style={styles.labels}>
+          <Typography variant="caption" weight="semibold" color={TONES[tone].foreground}>
+            {formatKind(item)}
+          </Typography>
+          <Typography variant="caption" isTabular>
+            {timeLabel}
+          </Typography>
+        </View>
+        {children}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 14, marginBottom: SPACING.sm },
+  content: { flex: 1, gap: SPACING.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

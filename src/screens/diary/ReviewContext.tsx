@@ -1,0 +1,56 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo, type ReactElement } from 'react';
+import { getWeeklyReviewId } from '../../domain/diaryEntry';
+import { getAnswerText } from '../../domain/diaryItems';
+import { isBlankText } from '../../domain/textLimit';
+import { listReviewFields } from '../../domain/weeklyReview';
+import { listWeekAnswers, shiftWeek } from '../../domain/weekOverview';
+import { useAccount } from '../../hooks/useAccount';
+import { useRecordStore } from '../../hooks/useRecordStore';
+import { ResponseListCard } from './ResponseListCard';
+
+interface ReviewContextProps {
+  weekStart: string;
+}
+
+const EMPTY_ANSWERS_MESSAGES = {
+  loading: 'Loading…',
+  error: 'This phone couldn’t read them just now.',
+  ready: 'No questions answered this week.',
+};
+
+/** What the user wrote before, to look back on while writing the review of `weekStart`. */
+export const ReviewContext = memo(function ReviewContext({
+  weekStart,
+}: ReviewContextProps): ReactElement {
+  const { stores } = useAccount();
+  const previousReviewId = getWeeklyReviewId(shiftWeek(weekStart, -1));
+  const previousReview = useRecordStore(stores.diaryEntries, state =>
+    state.records.get(previousReviewId)
+  );
+  const answers = useRecordStore(stores.promptAnswers, state => state);
+  const previousFields = previousReview ? listReviewFields(previousReview) : [];
+
+  return (
+    <>
+      <ResponseListCard
+        icon={CalendarCheck}
+        tone="accent"
+        title="Last week’s review"
+        emptyMessage="Nothing written for the week before."
+        responses={previousFields.filter(field => !isBlankText(field.text))}
+      />
+      <ResponseListCard
+        icon={MessageCircle}
+        tone="warning"
+        title="This week’s answers"
+        emptyMessage={EMPTY_ANSWERS_MESSAGES[answers.status]}
+        responses={listWeekAnswers(answers.records.values(), weekStart).map(answer => ({
+          question: answer.question,
+          text: getAnswerText(answer),
+        }))}
+      />
+    </>
+  );
+});
