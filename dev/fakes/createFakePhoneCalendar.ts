@@ -31,7 +31,9 @@ export const createFakePhoneCalendar = (): FakePhoneCalendar => {
     },
     hasEntry: async entryId => getEntries().has(entryId),
     findEntryId: async ({ title, startsAt }) =>
-      [...getEntries()].find(([, entry]) => entry.title === title && entry.startsAt === startsAt)?.[0],
+      [...getEntries()].find(
+        ([, entry]) => entry.title === title && entry.startsAt === startsAt
+      )?.[0],
     createEntry: async entry => {
       if (!calendar.hasWritableCalendar) return undefined;
       const entryId = createRecordId();

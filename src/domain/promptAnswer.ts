@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
+import type { Prompt } from './contentDocuments';
 import { idSchema, timestampSchema } from './contentDocuments';
+import { isBlankText } from './textLimit';
 
 /** Stored under its `promptId`. It keeps the question, because prompts leave the cache. */
 export const promptAnswerSchema = z.object({
@@ -11,3 +13,22 @@ export const promptAnswerSchema = z.object({
 });
 
 export type PromptAnswer = z.infer<typeof promptAnswerSchema>;
+export type AnswerChange = Pick<PromptAnswer, 'choice' | 'text'>;
+
+/** Returns undefined when neither a choice nor text remains. An edit keeps the first answer's time. */
+export const applyAnswerChange = (
+  prompt: Prompt,
+  previous: PromptAnswer | undefined,
+  change: AnswerChange,
+  now: number
+): PromptAnswer | undefined => {
+  const answer = {
+    promptId: prompt.id,
+    question: prompt.text,
+    answeredAt: now,
+    ...previous,
+    ...change,
+  };
+  const text = isBlankText(answer.text ?? '') ? undefined : answer.text;
+  return answer.choice || text ? { ...answer, text } : undefined;
+};

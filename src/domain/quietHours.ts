@@ -37,7 +37,9 @@ export const deferPastQuietHours = (time: number, quietHours: QuietHours): numbe
     new Date(time).setHours(24, quietEndMin, 0, 0),
     // A clock change can skip the next day's end, or repeat an hour; `setHours` selects its first pass.
     new Date(time).setHours(48, quietEndMin, 0, 0),
-    time - (time % millisecondsInMinute) + (quietEndMin - getMinuteOfDay(time)) * millisecondsInMinute,
+    time -
+      (time % millisecondsInMinute) +
+      (quietEndMin - getMinuteOfDay(time)) * millisecondsInMinute,
   ];
   return Math.min(...candidates.filter(end => end > time && !isInQuietHours(end, quietHours)));
 };

@@ -1,3 +1,32 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { ContentVisibilityContext } from '../components/ContentVisibilityContext';
+import { useServices } from '../hooks/useServices';
 
-export const NotificationRouter = (): ReactElement | null => null;
+/** Opens the screen of a tapped notification. Under the app lock, the tap waits in the notifier. */
+export const NotificationRouter = (): null => {
+  const { notifier } = useServices();
+  const navigation = useNavigation();
+  const isContentVisible = useContext(ContentVisibilityContext);
+
+  useEffect(() => {
+    if (!isContentVisible) return;
+
+    const openTappedScreen = (): void => {
+      const target = notifier.takeTap();
+      switch (target?.screen) {
+        case 'Event':
+          return navigation.navigate('Event', { eventId: target.eventId });
+        case 'Prompt':
+          return navigation.navigate('Prompt', { promptId: target.promptId });
+        case 'WeeklyReview':
+          return navigation.navigate('WeeklyReview', { weekStart: target.weekStart });
+      }
+    };
+
+    openTappedScreen();
+    return notifier.subscribeToTaps(openTappedScreen);
+  }, [isContentVisible, navigation, notifier]);
+
+  return null;
+};

@@ -1,3 +1,21 @@
+import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
 
-export const watchTimeZone = (_context: AccountContext, _isBusy: () => boolean): void => {};
+/**
+ * Hermes keeps the time zone that it started in. After the OS zone changes, this reloads the app
+ * on the first foreground at which no work and no unsaved change would be lost.
+ */
+export const watchTimeZone = (
+  { services, storage, lifecycle }: AccountContext,
+  isBusy: () => boolean
+): void => {
+  let appliedTimeZone = services.localization.getTimeZone();
+
+  lifecycle.onForeground(() => {
+    const timeZone = services.localization.getTimeZone();
+    if (timeZone === null || timeZone === appliedTimeZone) return;
+    if (isBusy() || storage.writeStatus.getState().hasFailedWrites) return;
+    appliedTimeZone = timeZone;
+    runDetached('Reloading for the new time zone', services.reloadApp());
+  });
+};
