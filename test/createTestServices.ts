@@ -31,6 +31,7 @@ export const createTestServices = ({ user = TEST_USER, ...schoolOverrides } = {}
     links: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
     reloadApp: jest.fn(async () => {}),
     timePicker: { kind: 'dialog', open: jest.fn(async () => undefined), dismiss: jest.fn() },
+    setColorScheme: jest.fn(),
     player: createFakePlayer(),
     mediaFiles: createFakeMediaFiles(device),
     viewCapture: createFakeViewCapture(),

@@ -9,7 +9,12 @@ import { createBrowserMediaFiles } from './createBrowserMediaFiles';
 import { createIndexedDbStorage } from './createIndexedDbStorage';
 
 export interface BrowserDevice
-  extends FakeDevice, Pick<DeviceServices, 'player' | 'viewCapture' | 'links' | 'reloadApp' | 'timePicker'> {
+  extends
+    FakeDevice,
+    Pick<
+      DeviceServices,
+      'player' | 'viewCapture' | 'links' | 'reloadApp' | 'setColorScheme' | 'timePicker'
+    > {
   mediaFiles: ReturnType<typeof createBrowserMediaFiles>;
 }
 
@@ -31,6 +36,9 @@ export const createBrowserDevice = (): BrowserDevice => {
     viewCapture: createViewCapture(),
     mediaFiles: createBrowserMediaFiles(fakes),
     timePicker: createFakeTimePicker(),
+    setColorScheme: theme => {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
     reloadApp: async () => window.location.reload(),
   };
 };

@@ -20,6 +20,7 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   /** Shows a spinner on the confirm button and blocks every way to cancel. */
   isBusy?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Shown between the message and the buttons. */
@@ -35,6 +36,7 @@ export const ConfirmDialog = ({
   icon,
   isDestructive = false,
   isBusy = false,
+  isConfirmDisabled = false,
   onConfirm,
   onCancel,
   children,
@@ -64,6 +66,7 @@ export const ConfirmDialog = ({
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
               isLoading={isBusy}
+              isDisabled={isConfirmDisabled}
               onPress={onConfirm}
             />
             <Button

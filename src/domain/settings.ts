@@ -2,6 +2,11 @@ import { z } from 'zod/v3';
 
 export const MIN_FONT_SCALE = 0.85;
 export const MAX_FONT_SCALE = 1.4;
+export const FONT_SCALE_STEP = 0.05;
+
+/** The native slider reports single-precision values, which can lie just outside the range. */
+export const roundFontScale = (scale: number): number =>
+  Math.min(MAX_FONT_SCALE, Math.max(MIN_FONT_SCALE, Number(scale.toFixed(2))));
 
 const minuteOfDaySchema = z.number().int().min(0).max(1439);
 

@@ -9,3 +9,5 @@ export const SIGN_IN_FAILURE_MESSAGES: Record<Exclude<SignInResult, 'success'>, 
 };
 
 export const normalizeEmail = (email: string): string => email.trim().toLowerCase();
+
+export const PASSWORD_RULES = { required: 'Enter your password.' };

@@ -30,6 +30,11 @@ export const AccountRoot = ({ account, initialRoutes }: AccountRootProps): React
     return () => cancelAnimationFrame(frame);
   }, [account]);
 
+  useEffect(() => {
+    account.services.setColorScheme(theme);
+    return () => account.services.setColorScheme('system');
+  }, [account, theme]);
+
   useEffect(
     () =>
       account.storage.writeStatus.subscribe((status, previous) => {

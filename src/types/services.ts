@@ -1,3 +1,4 @@
+import type { Settings } from '../domain/settings';
 import type { AuthService, ContentService, ProgressService } from './backend';
 import type { Biometrics, ScreenPrivacy } from './biometrics';
 import type {
@@ -40,6 +41,8 @@ export interface DeviceServices {
   keepAwake: KeepAwake;
   localization: Localization;
   reloadApp(): Promise<void>;
+  /** Sets the appearance of what the system draws for the app: keyboard, pickers, share sheet. */
+  setColorScheme(theme: Settings['theme']): void;
   player: MediaPlayer;
   orientationLock: OrientationLock;
   mediaFiles: MediaFiles;

@@ -21,3 +21,6 @@ export const formatMinutes = (totalMin: number): string => {
 /** `1 lesson` or `3 lessons`. */
 export const formatCount = (count: number, singular: string, plural = `${singular}s`): string =>
   `${count} ${count === 1 ? singular : plural}`;
+
+/** `105%` for 1.05. */
+export const formatPercent = (ratio: number): string => `${Math.round(ratio * 100)}%`;

@@ -1,16 +1,13 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { ForgotPasswordButton } from '../../components/ForgotPasswordButton';
 import { NoticeStrip } from '../../components/NoticeStrip';
+import { PasswordField } from '../../components/PasswordField';
 import { TextField } from '../../components/TextField';
-import { useOpenUrl } from '../../components/useOpenUrl';
-import { normalizeEmail, SIGN_IN_FAILURE_MESSAGES } from '../../domain/signIn';
+import { normalizeEmail, PASSWORD_RULES, SIGN_IN_FAILURE_MESSAGES } from '../../domain/signIn';
 import { useServices } from '../../hooks/useServices';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
@@ -22,10 +19,8 @@ interface SignInFormProps {
 }
 
 export const SignInForm = ({ expiredEmail }: SignInFormProps): ReactElement => {
-  const { auth, config } = useServices();
-  const openUrl = useOpenUrl();
+  const { auth } = useServices();
   const styles = useStyles();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
@@ -67,28 +62,14 @@ export const SignInForm = ({ expiredEmail }: SignInFormProps): ReactElement => {
       <Controller
         control={control}
         name="password"
-        rules={{ required: 'Enter your password.' }}
+        rules={PASSWORD_RULES}
         render={({ field, fieldState }) => (
-          <TextField
+          <PasswordField
             ref={field.ref}
-            label="Password"
-            icon={Lock}
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}
-            secureTextEntry={!isPasswordVisible}
-            autoComplete="current-password"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="go"
             onSubmitEditing={() => submitForm()}
-            trailing={
-              <IconButton
-                icon={isPasswordVisible ? EyeOff : Eye}
-                label={isPasswordVisible ? 'Hide password' : 'Show password'}
-                onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-              />
-            }
           />
         )}
       />
@@ -99,12 +80,7 @@ export const SignInForm = ({ expiredEmail }: SignInFormProps): ReactElement => {
           isLoading={formState.isSubmitting}
           onPress={() => submitForm()}
         />
-        <Button
-          label="Forgot password?"
-          variant="ghost"
-          size="small"
-          onPress={() => openUrl(config.passwordResetUrl)}
-        />
+        <ForgotPasswordButton />
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
+import { Appearance } from 'react-native';
 import type { DeviceServices } from '../../types/services';
 import { createAppStateMonitor } from './createAppStateMonitor';
 import { createBiometrics } from './createBiometrics';
@@ -29,6 +30,7 @@ export const createDeviceServices = (): DeviceServices => ({
   keepAwake: createKeepAwake(),
   localization: createLocalization(),
   reloadApp: () => reloadAppAsync(),
+  setColorScheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   player: createMediaPlayer(),
   orientationLock: createOrientationLock(),
   mediaFiles: createMediaFiles(),

@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/ListGroup';
+import type { NotificationType } from '../../domain/settings';
+import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { NotificationPermissionRows } from './NotificationPermissionRows';
+import { ToggleRow } from './ToggleRow';
+
+const ROWS: { type: NotificationType; icon: LucideIcon; title: string; description: string }[] = [
+  {
+    type: 'eventReminder',
+    icon: CalendarClock,
+    title: 'Event reminders',
+    description: 'A day and an hour before',
+  },
+  {
+    type: 'morningPrompt',
+    icon: Sunrise,
+    title: 'Morning question',
+    description: 'To start the day',
+  },
+  {
+    type: 'eveningPrompt',
+    icon: Sunset,
+    title: 'Evening question',
+    description: 'To look back on it',
+  },
+  {
+    type: 'afterClassPrompt',
+    icon: MessageCircle,
+    title: 'After-class question',
+    description: '15 minutes after a broadcast',
+  },
+  {
+    type: 'weeklyReview',
+    icon: NotebookPen,
+    title: 'Weekly review',
+    description: 'On Sunday evening',
+  },
+];
+
+export const NotificationsGroup = (): ReactElement => {
+  const notifyTypes = useSettings(settings => settings.notifyTypes);
+  const changeSettings = useChangeSettings();
+
+  return (
+    <>
+      <NotificationPermissionRows />
+      <ListGroup title="Notifications">
+        {ROWS.map(({ type, ...row }) => (
+          <ToggleRow
+            key={type}
+            {...row}
+            value={notifyTypes[type]}
+            onValueChange={isOn =>
+              changeSettings({ notifyTypes: { ...notifyTypes, [type]: isOn } })
+            }
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+};
