@@ -30,7 +30,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts', `!${ADAPTER_TESTS}`, `!${EMULATOR_TESTS}`],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/services/device/', '\\.emulator\\.'],
       setupFilesAfterEnv: ['<rootDir>/test/setupTests.ts'],
     },
     { displayName: 'emulator', testMatch: [EMULATOR_TESTS] },

@@ -1,11 +1,11 @@
 import { createAppStateMonitor } from '../../src/services/device/createAppStateMonitor';
 import { createLinkOpener } from '../../src/services/device/createLinkOpener';
-import { createMediaPlayer } from '../../src/services/device/createMediaPlayer';
 import { createViewCapture } from '../../src/services/device/createViewCapture';
 import type { DeviceServices } from '../../src/types/services';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { createFakeTimePicker } from '../fakes/createFakeTimePicker';
 import { createBrowserMediaFiles } from './createBrowserMediaFiles';
+import { createBrowserPlayer } from './createBrowserPlayer';
 import { createIndexedDbStorage } from './createIndexedDbStorage';
 
 export interface BrowserDevice
@@ -32,7 +32,7 @@ export const createBrowserDevice = (): BrowserDevice => {
   return {
     ...fakes,
     links: createLinkOpener(),
-    player: createMediaPlayer(),
+    player: createBrowserPlayer(),
     viewCapture: createViewCapture(),
     mediaFiles: createBrowserMediaFiles(fakes),
     timePicker: createFakeTimePicker(),

@@ -11,6 +11,7 @@ import { createFakeOrientationLock } from './createFakeOrientationLock';
 import { createFakePhoneCalendar } from './createFakePhoneCalendar';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeScreenPrivacy } from './createFakeScreenPrivacy';
+import { createFakeScreenReader } from './createFakeScreenReader';
 import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeStorage } from './createFakeStorage';
 
@@ -28,6 +29,7 @@ export const createFakeDevice = (storage: KeyValueStorage) => {
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     localization: createFakeLocalization(),
+    screenReader: createFakeScreenReader(),
     orientationLock: createFakeOrientationLock(),
     fileViewer: createFakeFileViewer(),
     notifier: createFakeNotifier(),

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { SPACING } from '../theme/spacing';
 import { ContentVisibilityContext } from './ContentVisibilityContext';
+import { useOverlayRegistration } from './openOverlays';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -26,6 +27,7 @@ export const Overlay = ({
   const styles = useStyles();
   const isContentVisible = useContext(ContentVisibilityContext);
   const { top } = useSafeAreaInsets();
+  useOverlayRegistration(isVisible && isContentVisible);
   if (!isContentVisible) return null;
 
   return (

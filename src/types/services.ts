@@ -14,7 +14,7 @@ import type { PhotoLibrary, ShareSheet, ViewCapture } from './imageExport';
 import type { FileViewer, MediaFiles } from './mediaStore';
 import type { Notifier } from './notifier';
 import type { PhoneCalendar } from './phoneCalendar';
-import type { MediaPlayer, OrientationLock } from './player';
+import type { MediaPlayer, OrientationLock, ScreenReaderMonitor } from './player';
 import type { RankingService } from './ranking';
 import type { TimePicker } from './timePicker';
 
@@ -44,6 +44,7 @@ export interface DeviceServices {
   /** Sets the appearance of what the system draws for the app: keyboard, pickers, share sheet. */
   setColorScheme(theme: Settings['theme']): void;
   player: MediaPlayer;
+  screenReader: ScreenReaderMonitor;
   orientationLock: OrientationLock;
   mediaFiles: MediaFiles;
   fileViewer: FileViewer;

@@ -17,6 +17,7 @@ import { createOrientationLock } from './createOrientationLock';
 import { createPhoneCalendar } from './createPhoneCalendar';
 import { createPhotoLibrary } from './createPhotoLibrary';
 import { createScreenPrivacy } from './createScreenPrivacy';
+import { createScreenReaderMonitor } from './createScreenReaderMonitor';
 import { createShareSheet } from './createShareSheet';
 import { createTimePicker } from './createTimePicker';
 import { createViewCapture } from './createViewCapture';
@@ -32,6 +33,7 @@ export const createDeviceServices = (): DeviceServices => ({
   reloadApp: () => reloadAppAsync(),
   setColorScheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   player: createMediaPlayer(),
+  screenReader: createScreenReaderMonitor(),
   orientationLock: createOrientationLock(),
   mediaFiles: createMediaFiles(),
   fileViewer: createFileViewer(),
