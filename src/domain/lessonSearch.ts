@@ -40,6 +40,7 @@ export const createLessonSearchIndex = (lessons: Lesson[]): LessonSearchIndex =>
   const lessonIndexesByWord = new Map<string, number[]>();
   // A keystroke changes one term of the query, so the others are not searched again.
   const flagsByTerm = new Map<string, Uint8Array>();
+  const joinedWords = lessons.map(() => '');
   const entries = lessons.map(lesson => ({
     lesson,
     normalizedTitle: normalizeText(lesson.title),
@@ -48,18 +49,13 @@ export const createLessonSearchIndex = (lessons: Lesson[]): LessonSearchIndex =>
 
   /** One flag per lesson: 1 when its text contains `term`. */
   const findTextMatches = (term: string): Uint8Array => {
-    const cachedFlags = flagsByTerm.get(term);
-    if (cachedFlags) return cachedFlags;
+    // A single letter is in too many words, but a scan finds it near the start of each text.
+    if (term.length === 1) return Uint8Array.from(joinedWords, words => Number(words.includes(term)));
 
     const flags = new Uint8Array(entries.length);
     lessonIndexesByWord.forEach((lessonIndexes, word) => {
-      if (!word.includes(term)) return;
-      // Without a JIT, a counted loop is several times faster than an iterator.
-      for (let index = 0; index < lessonIndexes.length; index += 1) {
-        flags[lessonIndexes[index] ?? -1] = 1;
-      }
+      if (word.includes(term)) lessonIndexes.forEach(lessonIndex => (flags[lessonIndex] = 1));
     });
-    flagsByTerm.set(term, flags);
     return flags;
   };
 
@@ -70,7 +66,9 @@ export const createLessonSearchIndex = (lessons: Lesson[]): LessonSearchIndex =>
       flagsByTerm.clear();
       const text = stripMarkdown(markdown);
       entries[lessonIndex] = { ...entry, text };
-      for (const word of parseSearchTerms(text)) {
+      const words = parseSearchTerms(text);
+      joinedWords[lessonIndex] = words.join('');
+      for (const word of words) {
         const lessonIndexes = lessonIndexesByWord.get(word);
         if (lessonIndexes) lessonIndexes.push(lessonIndex);
         else lessonIndexesByWord.set(word, [lessonIndex]);
@@ -81,7 +79,8 @@ export const createLessonSearchIndex = (lessons: Lesson[]): LessonSearchIndex =>
       if (terms.length === 0) return [];
       let matchedIndexes = [...entries.keys()];
       for (const term of terms) {
-        const flags = findTextMatches(term);
+        const flags = flagsByTerm.get(term) ?? findTextMatches(term);
+        flagsByTerm.set(term, flags);
         matchedIndexes = matchedIndexes.filter(
           index => flags[index] === 1 || entries[index]?.normalizedTitle.includes(term)
         );
