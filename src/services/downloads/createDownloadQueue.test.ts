@@ -1,0 +1,250 @@
+import { buildLessonDocument, OTHER_USER } from '../../../test/builders';
+import { buildMediaBytes, SMALL_FILE_BYTES, VIDEO_BYTES } from '../../../test/createFakeMediaFiles';
+import {
+  buildAttachment,
+  changeConnection,
+  downloadLessons,
+  finishDownloads,
+  getDownload,
+  isLocalVideoEqualTo,
+  listStoredPaths,
+  openDownloadAccount,
+  startPartialDownload,
+  VIDEO_URL,
+} from '../../../test/downloadHelpers';
+import { flushPromises, openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
+
+const IMAGE_URL = 'https://media.example/diagram.png';
+const FULL_LESSON = buildLessonDocument(1, {
+  bodyText: `![Diagram](${IMAGE_URL})`,
+  attachments: [buildAttachment()],
+});
+
+let account;
+let mediaFiles;
+
+beforeEach(async () => {
+  account = await openDownloadAccount({ lessons: [FULL_LESSON, buildLessonDocument(2)] });
+  ({ mediaFiles } = account.services);
+});
+
+const changeLesson = async overrides => {
+  account.services.school.lessons = [{ ...FULL_LESSON, ...overrides }];
+  await account.catalog.refreshLessons();
+  await flushPromises();
+};
+
+describe('contents', () => {
+  const TOTAL_BYTES = VIDEO_BYTES + 2 * SMALL_FILE_BYTES;
+
+  test('the size covers the video, the attachments and the images', async () => {
+    expect(await account.downloads.fetchSize(['lesson-1'])).toBe(TOTAL_BYTES);
+  });
+
+  test('a finished download counts all of its files', async () => {
+    await downloadLessons(account);
+
+    expect(getDownload(account)).toMatchObject({ state: 'done', bytesDone: TOTAL_BYTES });
+  });
+
+  test('the video and the images resolve after an offline launch', async () => {
+    await downloadLessons(account);
+    await changeConnection(account, 'none');
+
+    const { downloads } = await relaunchAccount(account);
+
+    expect(await downloads.resolveLocalUrl('lesson-1')).toMatch(/^file:.*\.mp4$/);
+    expect(await downloads.resolveImageUrl('lesson-1', IMAGE_URL)).toMatch(/^file:.*\.png$/);
+  });
+
+  test('an image that the server lacks does not fail the download', async () => {
+    mediaFiles.server.publish(IMAGE_URL, { status: 404 });
+
+    await downloadLessons(account);
+
+    expect(getDownload(account).state).toBe('done');
+    expect(await account.downloads.resolveImageUrl('lesson-1', IMAGE_URL)).toBeUndefined();
+  });
+
+  test('a lesson of text alone is done at once', async () => {
+    await changeLesson({ videoUrl: undefined, attachments: [], bodyText: 'Text.' });
+
+    await downloadLessons(account, ['lesson-1'], 0);
+
+    expect(getDownload(account)).toMatchObject({ state: 'done', bytesTotal: 0 });
+  });
+
+  test('another account sees none of the downloads', async () => {
+    await downloadLessons(account);
+    account.lifecycle.dispose();
+
+    const { downloads } = await openTestAccount(account.services, OTHER_USER);
+
+    expect(await downloads.countDownloads()).toBe(0);
+    expect(await downloads.resolveLocalUrl('lesson-1')).toBeUndefined();
+  });
+
+  test('signing out during a transfer leaves no file', async () => {
+    await startPartialDownload(account);
+
+    account.lifecycle.dispose();
+    await mediaFiles.deleteAccountFiles(account.uid);
+    await finishDownloads();
+
+    expect(await listStoredPaths(account)).toEqual([]);
+  });
+});
+
+describe('failures', () => {
+  test.each([
+    ['captivePortal', 'invalidContent'],
+    ['forbidden', 'refused'],
+  ])('server fault "%s" fails as "%s", and a retry succeeds', async (serverFault, failure) => {
+    mediaFiles.faults.serverFault = serverFault;
+    await downloadLessons(account);
+    expect(getDownload(account)).toMatchObject({ state: 'failed', failure });
+
+    mediaFiles.faults.serverFault = 'none';
+    await downloadLessons(account);
+
+    expect(getDownload(account).state).toBe('done');
+  });
+
+  test.each([
+    ['has no MP4 header', { bytes: new Uint8Array(2048) }],
+    ['has no stated size', { sizeBytes: undefined }],
+  ])('a video that %s is never done', async (_description, response) => {
+    mediaFiles.server.publish(VIDEO_URL, response);
+
+    await downloadLessons(account);
+
+    expect(getDownload(account)).toMatchObject({ state: 'failed', failure: 'invalidContent' });
+    expect(await listStoredPaths(account)).toEqual([]);
+  });
+
+  test('a full disk fails before any byte is fetched', async () => {
+    mediaFiles.faults.isDiskFull = true;
+
+    await downloadLessons(account);
+
+    expect(getDownload(account)).toMatchObject({ state: 'failed', failure: 'noSpace' });
+    expect(mediaFiles.server.sentByteCount).toBe(0);
+  });
+
+  test('a file that cannot be read lets the lesson stream and is kept', async () => {
+    await downloadLessons(account);
+    jest.spyOn(mediaFiles, 'getSize').mockRejectedValue(new Error('I/O error'));
+
+    expect(await account.downloads.resolveLocalUrl('lesson-1')).toBeUndefined();
+    expect(await listStoredPaths(account)).toHaveLength(3);
+  });
+});
+
+describe('a damaged video', () => {
+  beforeEach(() => downloadLessons(account));
+
+  test.each(['delete', 'truncate'])('is not offered to the player after "%s"', async damage => {
+    await mediaFiles.damageVideos(damage);
+
+    expect(await account.downloads.resolveLocalUrl('lesson-1')).toBeUndefined();
+  });
+
+  test('is fetched again, without the intact files', async () => {
+    await mediaFiles.damageVideos('truncate');
+    mediaFiles.server.sentByteCount = 0;
+
+    await account.downloads.resolveLocalUrl('lesson-1');
+    await finishDownloads();
+
+    expect(await isLocalVideoEqualTo(account, buildMediaBytes(VIDEO_BYTES))).toBe(true);
+    expect(mediaFiles.server.sentByteCount).toBe(VIDEO_BYTES);
+  });
+
+  test('that the player reports is withheld at once and waits for a retry', async () => {
+    account.downloads.reportBrokenFile('lesson-1');
+
+    expect(await account.downloads.resolveLocalUrl('lesson-1')).toBeUndefined();
+    await finishDownloads();
+    expect(getDownload(account)).toMatchObject({ state: 'failed', failure: 'damaged' });
+  });
+
+  test('that the player reports is replaced by a retry', async () => {
+    await mediaFiles.damageVideos('scramble');
+    account.downloads.reportBrokenFile('lesson-1');
+
+    await downloadLessons(account);
+
+    expect(await isLocalVideoEqualTo(account, buildMediaBytes(VIDEO_BYTES))).toBe(true);
+  });
+});
+
+describe('a change to the course', () => {
+  const NEW_URL = 'https://media.example/second-cut.mp4';
+
+  test.each([
+    ['running', startPartialDownload],
+    ['finished', downloadLessons],
+  ])('replaces the video of a %s download whose videoUrl changed', async (_state, arrange) => {
+    await arrange(account);
+    const { bytes } = mediaFiles.server.publish(NEW_URL, {
+      bytes: buildMediaBytes(VIDEO_BYTES, 2),
+    });
+
+    await changeLesson({ videoUrl: NEW_URL });
+    await finishDownloads();
+
+    expect(await isLocalVideoEqualTo(account, bytes)).toBe(true);
+    expect(await listStoredPaths(account)).toHaveLength(3);
+  });
+
+  test('fetches only an added attachment', async () => {
+    await downloadLessons(account);
+    mediaFiles.server.sentByteCount = 0;
+    const added = buildAttachment({ id: 'planner', url: 'https://media.example/planner.pdf' });
+
+    await changeLesson({ attachments: [buildAttachment(), added] });
+    await finishDownloads();
+
+    expect(mediaFiles.server.sentByteCount).toBe(SMALL_FILE_BYTES);
+  });
+
+  test('leaves a download alone when only the title changed', async () => {
+    await downloadLessons(account);
+    await changeConnection(account, 'cellular');
+
+    await changeLesson({ title: 'Renamed' });
+
+    expect(getDownload(account).state).toBe('done');
+  });
+
+  test('deletes the downloads once a refresh shows that access ended', async () => {
+    await downloadLessons(account);
+    account.services.school.purchases = [];
+
+    account = await relaunchAccount(account);
+
+    expect(await account.downloads.countDownloads()).toBe(0);
+    expect(await listStoredPaths(account)).toEqual([]);
+  });
+
+  test('deletes nothing when the course cache is lost and the refresh fails', async () => {
+    await downloadLessons(account);
+    await account.storage.remove('cacheIndexes', ['courses']);
+    await changeConnection(account, 'none');
+
+    account = await relaunchAccount(account);
+    await finishDownloads();
+
+    expect(getDownload(account).state).toBe('done');
+    expect(await listStoredPaths(account)).toHaveLength(3);
+  });
+});
+
+test('a launch finishes a deletion that an app kill cut short', async () => {
+  await downloadLessons(account);
+  await account.storage.remove('downloads', ['lesson-1']);
+
+  await relaunchAccount(account);
+
+  expect(await listStoredPaths(account)).toEqual([]);
+});

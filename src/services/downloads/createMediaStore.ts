@@ -1,0 +1,148 @@
+import { z } from 'zod/v3';
+import { sumBy } from '../../domain/download';
+import { listImageUrls } from '../../domain/lessonMarkdown';
+import type { MediaFile, MediaSource } from '../../domain/mediaFile';
+import {
+  buildVideoSource,
+  getFileDirectory,
+  getLessonDirectory,
+  listMediaSources,
+  mediaFileSchema,
+} from '../../domain/mediaFile';
+import { createRecordStore } from '../../store/createRecordStore';
+import type { MediaStore } from '../../types/mediaStore';
+import { runDetached } from '../../utils/runDetached';
+import type { AccountContext } from '../account/createAccountContext';
+import type { Catalog } from '../catalog/createCatalog';
+import type { Cancellation } from './createCancellation';
+import { createCancellation } from './createCancellation';
+import { DownloadError } from './downloadError';
+import { downloadFiles } from './downloadFiles';
+import { inspectRemoteFile, verifyLocalFile } from './inspectMedia';
+
+export interface LessonMediaStore extends MediaStore {
+  /** Like `resolveUrl`, for any file of the lesson. */
+  resolveFileUrl(lessonId: string, source: MediaSource): Promise<string | undefined>;
+  /** Asks the media server for the size of the whole download. */
+  fetchSize(lessonId: string): Promise<number>;
+  /** False when the lesson's files changed after its download began. */
+  isCurrent(lessonId: string): Promise<boolean>;
+  /** Deletes the video alone, and resolves to the number of bytes that remain. */
+  deleteVideo(lessonId: string): Promise<number>;
+  listLessonIds(): Promise<string[]>;
+}
+
+const sumSizes = (manifest: MediaFile[]): number => sumBy(manifest, file => file.sizeBytes ?? 0);
+
+export const createMediaStore = (
+  { uid, services, storage, lifecycle }: AccountContext,
+  catalog: Catalog
+): LessonMediaStore => {
+  const files = services.mediaFiles;
+  const manifests = createRecordStore(storage, 'mediaManifests', z.array(mediaFileSchema));
+  const cancellations = new Map<string, Cancellation>();
+  const lastOperations = new Map<string, Promise<unknown>>();
+
+  /** A lesson's operations run one at a time, so that a deletion never overlaps a transfer. */
+  const runExclusively = <Result>(
+    lessonId: string,
+    operation: () => Promise<Result>
+  ): Promise<Result> => {
+    const result = (lastOperations.get(lessonId) ?? Promise.resolve()).then(operation, operation);
+    lastOperations.set(lessonId, result);
+    return result;
+  };
+
+  const loadManifest = async (lessonId: string): Promise<MediaFile[]> => {
+    await manifests.load();
+    return manifests.get(lessonId) ?? [];
+  };
+
+  const saveManifest = (lessonId: string, manifest: MediaFile[]): void =>
+    runDetached('Saving a media manifest', manifests.save(lessonId, manifest));
+
+  const loadSources = async (lessonId: string): Promise<MediaSource[]> => {
+    const bodyText = await catalog.lessonBodies.load(lessonId).catch((error: unknown) => {
+      throw new DownloadError('interrupted', `Loading the lesson text failed: ${String(error)}`);
+    });
+    const lesson = catalog.findLesson(lessonId)?.lesson;
+    if (!lesson)
+      throw new DownloadError('interrupted', `Lesson "${lessonId}" is not in the catalog`);
+    return listMediaSources(getLessonDirectory(uid, lessonId), lesson, listImageUrls(bodyText));
+  };
+
+  const resolveFileUrl: LessonMediaStore['resolveFileUrl'] = async (lessonId, { path }) => {
+    const file = (await loadManifest(lessonId)).find(candidate => candidate.path === path);
+    const isIntact = file?.state === 'complete' && (await verifyLocalFile(files, file));
+    return isIntact ? files.getUrl(path) : undefined;
+  };
+
+  lifecycle.onDispose(() => cancellations.forEach(cancellation => cancellation.request('pause')));
+
+  return {
+    resolveFileUrl,
+
+    resolveUrl: async lessonId => {
+      const videoUrl = catalog.findLesson(lessonId)?.lesson.videoUrl;
+      if (!videoUrl) return undefined;
+      return resolveFileUrl(
+        lessonId,
+        buildVideoSource(getLessonDirectory(uid, lessonId), videoUrl)
+      );
+    },
+
+    download: (lessonId, onProgress, { allowsBackground } = { allowsBackground: false }) => {
+      const cancellation = createCancellation();
+      cancellations.set(lessonId, cancellation);
+      return runExclusively(lessonId, async () =>
+        downloadFiles(files, {
+          sources: await cancellation.race(loadSources(lessonId)),
+          previousManifest: await loadManifest(lessonId),
+          cancellation,
+          allowsBackground,
+          onProgress,
+          saveManifest: manifest => saveManifest(lessonId, manifest),
+        })
+      );
+    },
+
+    cancel: lessonId => cancellations.get(lessonId)?.request('pause'),
+
+    delete: lessonId => {
+      cancellations.get(lessonId)?.request('discard');
+      return runExclusively(lessonId, async () => {
+        await files.deleteDirectory(getLessonDirectory(uid, lessonId));
+        await manifests.remove(lessonId);
+      });
+    },
+
+    deleteVideo: lessonId => {
+      cancellations.get(lessonId)?.request('pause');
+      return runExclusively(lessonId, async () => {
+        const manifest = await loadManifest(lessonId);
+        const video = manifest.find(file => file.kind === 'video');
+        if (video) await files.deleteDirectory(getFileDirectory(video));
+        return sumSizes(manifest.filter(file => file !== video && file.state === 'complete'));
+      });
+    },
+
+    fetchSize: async lessonId => {
+      const sources = await loadSources(lessonId);
+      return sumSizes(await Promise.all(sources.map(source => inspectRemoteFile(files, source))));
+    },
+
+    isCurrent: async lessonId => {
+      const joinPaths = (sources: MediaSource[]): string =>
+        sources
+          .map(source => source.path)
+          .sort()
+          .join();
+      return joinPaths(await loadSources(lessonId)) === joinPaths(await loadManifest(lessonId));
+    },
+
+    listLessonIds: async () => {
+      await manifests.load();
+      return [...manifests.getState().records.keys()];
+    },
+  };
+};
