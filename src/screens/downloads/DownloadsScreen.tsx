@@ -1,3 +1,62 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import DownloadIcon from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackHeader } from '../../components/BackHeader';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { useAccount } from '../../hooks/useAccount';
+import { useRecordStore } from '../../hooks/useRecordStore';
+import { RADII } from '../../theme/radii';
+import { SPACING } from '../../theme/spacing';
+import { DownloadList } from './DownloadList';
+import { runDownloadAction } from './runDownloadAction';
 
-export const DownloadsScreen = (): ReactElement | null => null;
+const SKELETON_HEIGHTS = [144, 88, 88, 88];
+
+export const DownloadsScreen = (): ReactElement => {
+  const navigation = useNavigation();
+  const { downloads, catalog } = useAccount();
+  const { status, records } = useRecordStore(downloads.records, state => state);
+  const header = <BackHeader title="Downloads" />;
+
+  if (records.size > 0) {
+    return (
+      <Screen header={header} isScrollable={false} isPadded={false}>
+        <DownloadList records={records} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      {status === 'loading' && (
+        <View role="progressbar" aria-label="Loading downloads" style={styles.skeleton}>
+          {SKELETON_HEIGHTS.map((height, index) => (
+            <Skeleton key={index} height={height} radius={RADII.card} />
+          ))}
+        </View>
+      )}
+      {status === 'error' && (
+        <ErrorState
+          title="Can’t read your downloads"
+          message="Nothing was deleted. Please try again."
+          onRetry={() => runDownloadAction(downloads.records.load())}
+        />
+      )}
+      {status === 'ready' && (
+        <EmptyState
+          icon={DownloadIcon}
+          title="No downloads yet"
+          message="Download a lesson or a whole module, and study on the train or anywhere without a signal."
+          actionLabel={catalog.hasTraining() ? 'Choose lessons' : undefined}
+          onAction={() => navigation.dispatch(StackActions.popTo('Main', { screen: 'Course' }))}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });
