@@ -1,8 +1,72 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { useAccount } from '../../hooks/useAccount';
+import { useLessonLocation } from '../../hooks/useCourses';
+import { usePlayback } from '../../hooks/usePlayback';
+import { holdsItem } from '../../services/playback/playbackState';
+import { createStyles } from '../../theme/createStyles';
+import { LessonPoster } from './LessonPoster';
+import { VideoStage } from './VideoStage';
 
-export const LessonPlayer = (_props: {
+interface LessonPlayerProps {
   lessonId: string;
+  /** Replaces the resume position. */
   startSec?: number;
   shouldPlay?: boolean;
+  /** Called when this lesson ended and the next one began to play. */
   onLessonChange: (lessonId: string) => void;
-}): ReactElement | null => null;
+}
+
+export const LessonPlayer = ({
+  lessonId,
+  startSec,
+  shouldPlay,
+  onLessonChange,
+}: LessonPlayerProps): ReactElement | null => {
+  const { playback } = useAccount();
+  const styles = useStyles();
+  const lesson = useLessonLocation(lessonId)?.lesson;
+  const hasVideo = Boolean(lesson?.videoUrl);
+  const isFocused = useIsFocused();
+  const isInPlayer = usePlayback(state => holdsItem(state, 'lesson', lessonId));
+  const isFullscreen = usePlayback(state => state.isFullscreen);
+
+  useEffect(() => {
+    if (hasVideo) playback.openLesson(lessonId, { startSec, shouldPlay });
+  }, [playback, hasVideo, lessonId, startSec, shouldPlay]);
+
+  useEffect(() => () => playback.releaseLesson(lessonId), [playback, lessonId]);
+
+  useEffect(
+    () =>
+      playback.subscribeToAutoplay(({ previousLessonId, nextLessonId }) => {
+        if (previousLessonId === lessonId) onLessonChange(nextLessonId);
+      }),
+    [playback, lessonId, onLessonChange]
+  );
+
+  // A tapped notification can open another screen beneath the full-screen video.
+  useEffect(() => {
+    if (!isFocused) playback.setFullscreen(false);
+  }, [playback, isFocused]);
+
+  if (!lesson || !hasVideo) return null;
+
+  return (
+    <View role="group" aria-label="Video player" style={styles.frame}>
+      {!isInPlayer && <LessonPoster lesson={lesson} startSec={startSec} />}
+      {/* Mounting the view again is what returns the picture to it on Android. */}
+      {isInPlayer && isFocused && !isFullscreen && <VideoStage isFullscreen={false} />}
+    </View>
+  );
+};
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    overflow: 'hidden',
+    backgroundColor: colors.videoBackground,
+  },
+}));

@@ -1,0 +1,82 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { SectionHeader } from '../../components/SectionHeader';
+import type { PodcastEpisode } from '../../domain/contentDocuments';
+import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScreenPadding } from '../../hooks/useScreenPadding';
+import { holdsItem } from '../../services/playback/playbackState';
+import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
+import { EpisodeRow } from './EpisodeRow';
+import { FeaturedEpisode } from './FeaturedEpisode';
+
+interface EpisodeListProps {
+  episodes: PodcastEpisode[];
+  newestEpisode: PodcastEpisode;
+  notice: ReactElement;
+}
+
+/** Features the episode in the player, or else the newest, above the others. */
+export const EpisodeList = ({
+  episodes,
+  newestEpisode,
+  notice,
+}: EpisodeListProps): ReactElement => {
+  const { podcast } = useAccount();
+  const { colors } = useTheme();
+  const padding = useScreenPadding();
+  const now = useNow();
+  const { isRefreshing, onRefresh } = useRefreshControl(podcast.refresh);
+  const listRef = useRef<FlatList<PodcastEpisode>>(null);
+  const featuredEpisode = usePlayback(
+    state => episodes.find(({ id }) => holdsItem(state, 'episode', id)) ?? newestEpisode
+  );
+  const otherEpisodes = episodes.filter(episode => episode !== featuredEpisode);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [featuredEpisode.id]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={otherEpisodes}
+      initialNumToRender={5}
+      windowSize={5}
+      contentContainerStyle={[padding, styles.spaced]}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      ListHeaderComponent={
+        <View style={styles.spaced}>
+          {notice}
+          <FeaturedEpisode episode={featuredEpisode} now={now} />
+          {otherEpisodes.length > 0 && (
+            <SectionHeader
+              title={featuredEpisode === newestEpisode ? 'Earlier episodes' : 'More episodes'}
+            />
+          )}
+        </View>
+      }
+      renderItem={({ item }) => (
+        <Card>
+          <EpisodeRow episode={item} now={now} />
+        </Card>
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  spaced: { gap: SPACING.md },
+});
