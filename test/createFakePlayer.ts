@@ -63,6 +63,7 @@ export const createFakePlayer = () => {
     seek: positionSec => void (player.positionSec = positionSec),
     setRate: rate => void (player.rate = rate),
     getPositionSec: () => (isLoaded ? player.positionSec : undefined),
+    getIsPlaying: () => player.isPlaying,
     subscribe: events.subscribe,
   };
   return player;

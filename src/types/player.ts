@@ -28,6 +28,8 @@ export interface MediaPlayer {
   setRate(rate: number): void;
   /** Undefined while the source loads or a seek is pending. */
   getPositionSec(): number | undefined;
+  /** False while it buffers, and when the OS refused to start playback. */
+  getIsPlaying(): boolean;
   subscribe(listener: (event: PlayerEvent) => void): Unsubscribe;
 }
 

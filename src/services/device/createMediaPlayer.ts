@@ -169,6 +169,7 @@ export const createMediaPlayer = (): MediaPlayer => {
       applyRateIfPlaying();
     },
     getPositionSec: () => confirmPosition(player.currentTime),
+    getIsPlaying: () => player.playing,
     subscribe: events.subscribe,
   };
 };

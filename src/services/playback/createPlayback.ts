@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { PodcastEpisode } from '../../domain/contentDocuments';
+import type { LessonProgress } from '../../domain/lessonProgress';
 import { getResumePositionSec, needsRewind, type SavedPosition } from '../../domain/playback';
-import type { ReadonlyStore } from '../../store/createRecordStore';
+import type { ReadonlyStore, RecordStoreState } from '../../store/createRecordStore';
 import type { Unsubscribe } from '../../types/device';
 import { createEmitter } from '../../utils/createEmitter';
 import type { AccountContext } from '../account/createAccountContext';
@@ -18,6 +19,8 @@ interface PlaybackDependencies extends RecorderDependencies {
   catalog: Catalog;
   downloads: DownloadQueue;
 }
+
+type ProgressState = RecordStoreState<LessonProgress>;
 
 interface AutoplayTransition {
   previousLessonId: string;
@@ -76,14 +79,19 @@ export const createPlayback = (
   const getResumeSec = (item: PlaybackItem): number =>
     getResumePositionSec(getSavedPosition(item), item.durationSec, Date.now());
 
+  /** Applies the resume rules to an item that stayed in the player since it was paused. */
+  const reopenPausedItem = (): void => {
+    const { item, isPlaying, positionSec, durationSec } = store.getState();
+    const saved = item && getSavedPosition(item);
+    if (isPlaying || saved?.positionSec !== Math.floor(positionSec)) return;
+    const resumeSec = getResumePositionSec(saved, durationSec, Date.now());
+    if (resumeSec !== saved.positionSec) controller.moveTo(resumeSec);
+  };
+
   const play = (): void => {
-    const { item, isPlaying, positionSec } = store.getState();
-    if (!item || isPlaying) return;
-    // The rewind also applies to an item that stayed in the player since it was paused.
-    const saved = getSavedPosition(item);
-    if (saved?.positionSec === Math.floor(positionSec) && needsRewind(saved, Date.now())) {
-      controller.moveTo(getResumeSec(item));
-    }
+    const { item } = store.getState();
+    const saved = item && getSavedPosition(item);
+    if (saved && needsRewind(saved, Date.now())) reopenPausedItem();
     controller.play();
   };
 
@@ -96,11 +104,12 @@ export const createPlayback = (
     const item = findLessonItem(lessonId);
     if (!item) return;
     if (holdsLesson(lessonId)) {
-      if (startSec !== undefined) controller.moveTo(startSec);
+      if (startSec === undefined) reopenPausedItem();
+      else controller.moveTo(startSec);
     } else if (shouldPlay || !store.getState().isPlaying) {
       controller.open(item, startSec ?? getResumeSec(item));
     }
-    if (shouldPlay) (startSec === undefined ? play : controller.play)();
+    if (shouldPlay) controller.play();
   };
 
   const playNextLesson = (): void => {
@@ -126,10 +135,7 @@ export const createPlayback = (
     }
   };
 
-  const followRemotePosition: Parameters<typeof stores.progress.subscribe>[0] = (
-    next,
-    previous
-  ) => {
+  const followRemotePosition = (next: ProgressState, previous: ProgressState): void => {
     const { item, isPlaying, positionSec } = store.getState();
     if (item?.kind !== 'lesson' || isPlaying) return;
     const savedSec = next.records.get(item.id)?.positionSec ?? 0;
@@ -161,13 +167,15 @@ export const createPlayback = (
     },
     playLessonFrom: (lessonId, startSec) => openLesson(lessonId, { startSec, shouldPlay: true }),
     playEpisode: ({ id, title, audioUrl: url }) => {
-      if (!holdsItem(store.getState(), 'episode', id)) {
+      if (holdsItem(store.getState(), 'episode', id)) {
+        reopenPausedItem();
+      } else {
         const durationSec = podcast.progress.get(id)?.durationSec ?? 0;
         const item = { kind: 'episode', id, title, subtitle: 'Podcast', url, durationSec } as const;
         controller.open(item, getResumeSec(item));
         podcast.markSeen([id]);
       }
-      play();
+      controller.play();
     },
     setFullscreen: isFullscreen => store.setState({ isFullscreen }),
     isPlaying: () => store.getState().isPlaying,

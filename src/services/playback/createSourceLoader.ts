@@ -104,7 +104,14 @@ export const createSourceLoader = (
     }
   };
 
-  const watchdog = createWatchdog(handleFailure);
+  const handleTimeout = (): void => {
+    if (store.getState().status !== 'ready' || player.getIsPlaying()) return handleFailure();
+    // The source is intact: a phone call blocked playback, or it was paused while it buffered.
+    player.pause();
+    store.setState({ isPlaying: false });
+  };
+
+  const watchdog = createWatchdog(handleTimeout);
 
   lifecycle.onReconnect(() => {
     if (store.getState().status !== 'offline') return;

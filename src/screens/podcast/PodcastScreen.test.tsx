@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../test/createTestServices';
+import { buildEpisode } from '../../../test/playbackFixture';
+import { advanceTime, renderScreen } from '../../../test/renderScreen';
+
+const renderWithEpisodes = name =>
+  renderScreen(name, {
+    services: createTestServices({ podcastEpisodes: [buildEpisode(1), buildEpisode(2)] }),
+  });
+
+const pressButton = async name => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+};
+
+test('the newest episode on Home is new until it is played', async () => {
+  await renderWithEpisodes('Home');
+  expect(screen.getByText('New')).toBeOnTheScreen();
+  await pressButton('Play Episode title 2');
+  expect(screen.queryByText('New')).toBeNull();
+});
+
+test('a visit to the list marks its episodes as seen', async () => {
+  await renderWithEpisodes('Podcast');
+  await pressButton('Back');
+  expect(screen.getByText('Episode title 2')).toBeOnTheScreen();
+  expect(screen.queryByText('New')).toBeNull();
+});
+
+test('an earlier episode gets the controls when it plays', async () => {
+  await renderWithEpisodes('Podcast');
+  await pressButton('Play Episode title 1');
+  expect(screen.getByRole('heading', { name: 'Episode title 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+});
+
+test('the mini player closes playback', async () => {
+  const { services } = await renderWithEpisodes('Home');
+  await pressButton('Play Episode title 2');
+  await pressButton('Close player');
+  expect(services.player.source).toBeUndefined();
+  expect(screen.queryByLabelText('Mini player')).toBeNull();
+});
