@@ -2,7 +2,9 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { GradientView } from '../../components/GradientView';
 import { IconButton } from '../../components/IconButton';
+import { RidgeArtwork } from '../../components/RidgeArtwork';
 import type { Lesson } from '../../domain/course';
 import { getResumePositionSec } from '../../domain/playback';
 import { useAccount } from '../../hooks/useAccount';
@@ -32,7 +34,8 @@ export const LessonPoster = ({ lesson, startSec }: LessonPosterProps): ReactElem
   const positionSec = startSec ?? getResumePositionSec(saved, lesson.durationSec, now);
 
   return (
-    <View style={styles.poster}>
+    <GradientView style={styles.poster}>
+      <RidgeArtwork seed={lesson.courseId} />
       <View style={styles.start}>
         <PlayButton
           appearance="video"
@@ -60,13 +63,19 @@ export const LessonPoster = ({ lesson, startSec }: LessonPosterProps): ReactElem
           />
         </View>
       )}
-    </View>
+    </GradientView>
   );
 };
 
 const useStyles = createStyles(({ colors }) => ({
-  poster: { flex: 1, backgroundColor: colors.onBrand },
-  start: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  poster: { flex: 1 },
+  start: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    backgroundColor: colors.videoOverlay,
+  },
   nowPlaying: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -74,7 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    backgroundColor: colors.videoOverlay,
+    backgroundColor: colors.onBrand,
   },
   nowPlayingTitle: { flex: 1 },
 }));
