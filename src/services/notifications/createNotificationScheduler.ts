@@ -1,10 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import type { DiaryEntry } from '../../domain/diaryEntry';
 import { diaryEntrySchema, getWeeklyReviewId } from '../../domain/diaryEntry';
 import type { PlannedNotification } from '../../domain/notification';
 import { buildNotificationPlan } from '../../domain/notificationPlan';
 import type { SessionPeriod } from '../../domain/sessionPeriod';
-import { isBlankText } from '../../domain/textLimit';
 import type { ReadonlyStore } from '../../store/createRecordStore';
 import type { PermissionState } from '../../types/permission';
 import { createSerialQueue } from '../../utils/createSerialQueue';
@@ -26,9 +24,6 @@ export interface NotificationScheduler {
 }
 
 const getCurrentReviewId = (): string => getWeeklyReviewId(getWeekStartKey(Date.now()));
-
-const isReviewWritten = (entries: ReadonlyMap<string, DiaryEntry>): boolean =>
-  !isBlankText(entries.get(getCurrentReviewId())?.body ?? '');
 
 /** Keeps the phone's pending notifications equal to the account's plan. */
 export const createNotificationScheduler = (
@@ -59,7 +54,7 @@ export const createNotificationScheduler = (
       settings: stores.settings.getState(),
       reminderPreferences: schedule.reminderPreferences.getState().records,
       answeredPromptIds: new Set(stores.promptAnswers.getState().records.keys()),
-      isCurrentWeekReviewed: isReviewWritten(reviews),
+      isCurrentWeekReviewed: reviews.size > 0,
       sessionPeriod: sessionPeriod.getState(),
       is24Hour: is24HourClock.getState(),
     });
@@ -99,7 +94,7 @@ export const createNotificationScheduler = (
       JSON.stringify([quietStartMin, quietEndMin, notifyTypes])
     );
     replanOnChange(stores.promptAnswers, ({ records }) => records.size);
-    replanOnChange(stores.diaryEntries, ({ records }) => isReviewWritten(records));
+    replanOnChange(stores.diaryEntries, ({ records }) => records.has(getCurrentReviewId()));
     replanOnChange(schedule.reminderPreferences, ({ records }) => records);
     lifecycle.onDispose(sessionPeriod.subscribe(requestReplan));
     for (const resource of [catalog.courses, schedule.events, schedule.prompts]) {
