@@ -3,11 +3,13 @@ import { z } from 'zod/v3';
 import {
   attachmentSchema,
   courseDocumentSchema,
+  eventTypeSchema,
   lessonDocumentSchema,
   methodPhaseSchema,
   moduleDocumentSchema,
   podcastEpisodeSchema,
   promptSchema,
+  promptSlotSchema,
   schoolEventSchema,
 } from '../../src/domain/contentDocuments';
 import { documentIdSchema, timeZoneSchema } from '../../src/domain/serverSchemas';
@@ -17,23 +19,23 @@ import { documentIdSchema, timeZoneSchema } from '../../src/domain/serverSchemas
 /** Firestore's limit is 1 MiB; the remainder is left for the path and other systems' fields. */
 const MAX_DOCUMENT_BYTES = 1_000_000;
 
-const idSchema = z.string().trim().pipe(documentIdSchema);
+const trimmedSchema = z.string().trim();
 
-const timeSchema = z
-  .string()
-  .trim()
-  .datetime({
-    offset: true,
-    message: 'Expected an ISO 8601 time with an offset, such as "2027-03-01T18:00:00+01:00"',
-  })
+const idSchema = trimmedSchema.pipe(documentIdSchema);
+
+const dateSchema = trimmedSchema.date('Expected a date as YYYY-MM-DD, such as "2027-03-01"');
+
+const TIME_MESSAGE =
+  'Expected an ISO 8601 time with an offset, such as "2027-03-01T18:00:00+01:00"';
+
+const timeSchema = trimmedSchema
+  .transform(time => time.replace(' ', 'T'))
+  .pipe(z.string().datetime({ offset: true, message: TIME_MESSAGE }))
   .pipe(z.coerce.date().min(new Date(0), 'Expected a time in 1970 or later'))
   .transform(date => Timestamp.fromDate(date));
 
 const createUrlSchema = (prefixPattern: RegExp, message: string) =>
-  z
-    .string()
-    .trim()
-    .refine(url => prefixPattern.test(url) && URL.canParse(url), message);
+  trimmedSchema.refine(url => prefixPattern.test(url) && URL.canParse(url), message);
 const mediaUrlSchema = createUrlSchema(/^https?:\/\//i, 'Expected an http(s):// URL');
 const meetingUrlSchema = createUrlSchema(/^https:\/\//i, 'Expected an https:// URL');
 
@@ -91,12 +93,20 @@ export const DOCUMENT_SCHEMAS = {
     .extend({
       id: idSchema,
       runId: idSchema,
+      type: trimmedSchema.pipe(eventTypeSchema),
       startsAt: timeSchema,
       endsAt: timeSchema,
       meetingUrl: createOptionalSchema(meetingUrlSchema),
     })
     .strict(),
-  prompts: promptSchema.extend({ id: idSchema, eventId: createOptionalSchema(idSchema) }).strict(),
+  prompts: promptSchema
+    .extend({
+      id: idSchema,
+      slot: trimmedSchema.pipe(promptSlotSchema),
+      date: dateSchema,
+      eventId: createOptionalSchema(idSchema),
+    })
+    .strict(),
   methodPhases: methodPhaseSchema.extend({ id: idSchema }).strict(),
   podcastEpisodes: podcastEpisodeSchema
     .extend({ id: idSchema, publishedAt: timeSchema, audioUrl: mediaUrlSchema })

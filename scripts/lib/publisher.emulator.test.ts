@@ -78,6 +78,8 @@ describe('a later publication', () => {
       'another offset of the same time',
       { events: [{ ...EVENT, startsAt: '2027-03-01T17:00:00Z' }] },
     ],
+    ['a space before the time', { events: [{ ...EVENT, startsAt: '2027-03-01 18:00+01:00' }] }],
+    ['spaces around a type', { events: [{ ...EVENT, type: ' broadcast ' }] }],
     ['null for an optional field', { events: [{ ...EVENT, place: null }] }],
   ])('treats %s as unchanged', async (_name, content) => {
     expect(await publishContent(content)).toBe('0 added, 0 changed, 1 unchanged.');
@@ -160,6 +162,7 @@ describe('invalid content', () => {
     ['lessons[0].id', { lessons: [{ ...LESSON, id: 'a/b' }] }],
     ['lessons[1].id', { lessons: [LESSON, LESSON] }],
     ['lessons[0].title', { lessons: [{ ...LESSON, title: ' ' }] }],
+    ['prompts[0].choices[1]', { prompts: [{ ...PROMPT, choices: ['Yes', 'No\u0000'] }] }],
     ['lessons[0].videoURL', { lessons: [{ ...LESSON, videoURL: LESSON.videoUrl }] }],
     ['lessons[0].videoUrl', { lessons: [{ ...LESSON, videoUrl: 'media/lesson.mp4' }] }],
     ['lessons[0].moduleId', { lessons: [{ ...LESSON, moduleId: 'missing' }] }],

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { parseDocument } from 'yaml';
 import { InputError } from './inputError';
 
 const decodeText = (bytes: Buffer, filePath: string): string => {
@@ -10,9 +11,13 @@ const decodeText = (bytes: Buffer, filePath: string): string => {
   }
 };
 
+/** Text pasted on macOS can hold decomposed accents. URLs must keep their exact characters. */
+const normalizeText = (key: string, value: unknown): unknown =>
+  typeof value === 'string' && !/url$/i.test(key) ? value.normalize('NFC') : value;
+
 const parseJson = (text: string, filePath: string): unknown => {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, normalizeText);
   } catch (error) {
     const reason = (error as SyntaxError).message.replace(
       /at position (\d+).*/,
@@ -22,9 +27,20 @@ const parseJson = (text: string, filePath: string): unknown => {
   }
 };
 
+/** JSON.parse silently keeps the last of two equal keys. JSON is YAML, whose parser reports them. */
+const assertUniqueKeys = (text: string, filePath: string): void => {
+  const duplicate = parseDocument(text).errors.find(error => error.code === 'DUPLICATE_KEY');
+  if (duplicate) {
+    throw new InputError(`${filePath} has a duplicate key at line ${duplicate.linePos?.[0].line}.`);
+  }
+};
+
 export const readContentFile = async (filePath: string): Promise<unknown> => {
   const bytes = await readFile(filePath).catch((error: Error) => {
     throw new InputError(`Cannot read ${filePath}: ${error.message}`);
   });
-  return parseJson(decodeText(bytes, filePath), filePath);
+  const text = decodeText(bytes, filePath);
+  const content = parseJson(text, filePath);
+  assertUniqueKeys(text, filePath);
+  return content;
 };

@@ -17,6 +17,19 @@ const formatIssue = (issue: z.ZodIssue): string[] =>
 const createContentError = (problems: string[]): InputError =>
   new InputError(['The content is invalid; nothing was written.', ...problems].join('\n  '));
 
+/** Any control character except a tab or a line break; the app would draw it as a box. */
+const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])\p{Cc}/u;
+
+const findControlCharacterProblems = (value: unknown, path: (string | number)[] = []): string[] => {
+  if (typeof value === 'string' && CONTROL_CHARACTER_PATTERN.test(value)) {
+    return [`${formatPath(path)}: Contains a control character`];
+  }
+  if (typeof value !== 'object' || value === null) return [];
+  return Object.entries(value).flatMap(([key, child]) =>
+    findControlCharacterProblems(child, [...path, Array.isArray(value) ? Number(key) : key])
+  );
+};
+
 /** Finds documents by id in the content or else in Firestore, so a file can be partial. */
 const findDocuments = async (
   firestore: Firestore,
@@ -89,7 +102,11 @@ const findOrphanedLessonProblems = async (
 /** Throws an InputError that names the path of each invalid field. */
 export const validateContent = async (firestore: Firestore, input: unknown): Promise<Content> => {
   const result = contentSchema.safeParse(input);
-  if (!result.success) throw createContentError(result.error.issues.flatMap(formatIssue));
+  const fieldProblems = [
+    ...(result.error?.issues.flatMap(formatIssue) ?? []),
+    ...findControlCharacterProblems(input),
+  ];
+  if (!result.success || fieldProblems.length > 0) throw createContentError(fieldProblems);
 
   const problems = [
     ...(await findReferenceProblems(firestore, result.data)),
