@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { getDemoAdmin } from '../dev/server/adminApp';
 import { buildSessionSeries } from '../test/progressBuilders';
-import { openTab, setOffline, signIn, tapButton } from './support/appActions';
+import { setOffline, signIn, tapButton } from './support/appActions';
 import { writeLocalSettings } from './support/localRecords';
 import { createParticipant, writeServerProgress } from './support/participants';
 import {
@@ -43,7 +43,6 @@ test('acceptance 09: the 25th session of 10 minutes earns a practice seal', asyn
   await page.clock.install();
   await writeLocalSessions(page, participant.uid, buildSessionSeries(24));
   await signIn(page, participant);
-  await openTab(page, 'Session');
 
   await startSession(page);
   await page.clock.fastForward('10:00');

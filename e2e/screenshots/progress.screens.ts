@@ -65,6 +65,7 @@ const createActiveParticipant = async page => {
 
 test('progress of an active participant', async ({ page, capture, launchApp }, { project }) => {
   await launchApp(await createActiveParticipant(page));
+  await expect(page.getByText('from earlier study')).toBeInViewport();
   await page.getByLabel(/^Study rhythm/).scrollIntoViewIfNeeded();
   await capture('progress-home-card');
   await openProgress(page);

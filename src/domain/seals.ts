@@ -92,7 +92,7 @@ export const buildCourseGoals = (
   return { modules, training };
 };
 
-export const isQualifyingSession = (session: CoachingSession): boolean =>
+const isQualifyingSession = (session: CoachingSession): boolean =>
   getSessionDurationSec(session) >= MIN_SESSION_DURATION_MIN * 60;
 
 /** Every earned practice seal in order, then the next one. */
@@ -122,7 +122,10 @@ export const listNewSeals = (goals: SealGoal[], seals: SealsById): Seal[] =>
     earnedAt === undefined || seals.has(identity.id) ? [] : [{ ...identity, earnedAt }]
   );
 
-/** One incomplete lesson per unsealed module. No course seal can be earned before one of them is complete. */
+/**
+ * One incomplete lesson per unsealed module. No course seal can be earned until one of them is
+ * complete.
+ */
 export const listBlockingLessonIds = (
   courses: Course[],
   progress: ProgressById,
@@ -153,7 +156,9 @@ const KIND_PRIORITIES: Record<SealKind, number> = { training: 0, practice: 1, mo
 export const sortBySignificance = (seals: Seal[]): Seal[] =>
   [...seals].sort(
     (left, right) =>
-      KIND_PRIORITIES[left.kind] - KIND_PRIORITIES[right.kind] || right.earnedAt - left.earnedAt
+      KIND_PRIORITIES[left.kind] - KIND_PRIORITIES[right.kind] ||
+      right.earnedAt - left.earnedAt ||
+      (right.numeral ?? 0) - (left.numeral ?? 0)
   );
 
 export const getGoalProgress = ({ completedCount, requiredCount }: SealGoal): number =>

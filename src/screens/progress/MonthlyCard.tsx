@@ -17,6 +17,7 @@ interface MonthlyCardProps {
 }
 
 const MAX_DRAWN_SEAL_COUNT = 3;
+const SEAL_OVERLAP = 12;
 
 const renderText = (text: string | number, props: TypographyProps): ReactElement => (
   <Typography allowFontScaling={false} {...props}>
@@ -39,6 +40,8 @@ export const MonthlyCard = ({ overview, width, ref }: MonthlyCardProps): ReactEl
   const scale = width / CARD_SIZE.width;
   const monthLabel = format(monthStart, 'MMMM yyyy');
   const figures = listFigures(overview);
+  // Reversed, so that the most significant seal is drawn last and on top.
+  const drawnSeals = seals.slice(0, MAX_DRAWN_SEAL_COUNT).reverse();
   const summary = [
     `${formatCount(studiedMin, 'minute')} studied`,
     ...figures.map(({ count, singular, plural }) => formatCount(count, singular, plural)),
@@ -74,14 +77,11 @@ export const MonthlyCard = ({ overview, width, ref }: MonthlyCardProps): ReactEl
             })}
           </View>
           <View style={styles.seals}>
-            {seals
-              .slice(0, MAX_DRAWN_SEAL_COUNT)
-              .map((seal, index) => (
-                <View key={index} style={index > 0 && { marginRight: -16 * scale }}>
-                  <SealArtwork {...seal} width={(seals.length > 1 ? 56 : 76) * scale} />
-                </View>
-              ))
-              .reverse()}
+            {drawnSeals.map((seal, index) => (
+              <View key={index} style={index > 0 && { marginLeft: -SEAL_OVERLAP * scale }}>
+                <SealArtwork {...seal} width={(seals.length > 1 ? 56 : 76) * scale} />
+              </View>
+            ))}
           </View>
         </View>
         <View style={getRowStyle(318)}>

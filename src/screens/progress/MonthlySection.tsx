@@ -1,7 +1,7 @@
 import ImageDown from 'lucide-react-native/icons/image-down';
 import Share from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { PeriodStepper } from '../../components/PeriodStepper';
@@ -11,6 +11,7 @@ import { Typography } from '../../components/Typography';
 import { buildMonthlyOverview } from '../../domain/monthlyOverview';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
+import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { GUTTER } from '../../theme/spacing';
 import { runDetached } from '../../utils/runDetached';
@@ -24,9 +25,11 @@ interface MonthlySectionProps {
 }
 
 const MAX_CARD_WIDTH = 420;
+const FRAME_BORDER_WIDTH = 1;
 
 export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement => {
   const { studyDays, progress, sessions, seals } = records;
+  const styles = useStyles();
   const { links } = useServices();
   const { width: windowWidth } = useWindowDimensions();
   const { monthStart, stepperProps } = useMonthStepper(useNow());
@@ -45,8 +48,9 @@ export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement =
       }),
     [monthStart, studyDays, progress, sessions, seals]
   );
+  const availableWidth = windowWidth - 2 * (GUTTER + FRAME_BORDER_WIDTH);
   // A multiple of 4 gives the 4:5 card a whole height, and so no blended edge in the PNG.
-  const cardWidth = Math.floor(Math.min(windowWidth - 2 * GUTTER, MAX_CARD_WIDTH) / 4) * 4;
+  const cardWidth = Math.floor(Math.min(availableWidth, MAX_CARD_WIDTH) / 4) * 4;
 
   return (
     <>
@@ -89,6 +93,12 @@ export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement =
   );
 };
 
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', borderRadius: RADII.group, overflow: 'hidden' },
-});
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    alignSelf: 'center',
+    borderRadius: RADII.group,
+    borderWidth: FRAME_BORDER_WIDTH,
+    borderColor: colors.border,
+    overflow: 'hidden',
+  },
+}));

@@ -65,6 +65,6 @@ describe('Save as image', () => {
 
   it('reports a failed capture', async () => {
     await saveImage(({ viewCapture }) => viewCapture.capturePng.mockRejectedValue(new Error()));
-    expect(screen.getByText('Couldn’t create the image. Please try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t export the image. Please try again.')).toBeOnTheScreen();
   });
 });

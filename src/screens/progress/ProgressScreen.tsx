@@ -16,8 +16,7 @@ import { useProgressRecords } from './useProgressRecords';
 export const ProgressScreen = (): ReactElement => {
   const { ranking, progressSync } = useAccount();
   const course = useSelectedCourse();
-  const { status, records, reload } = useProgressRecords();
-  const isReady = status === 'ready';
+  const { isReady, hasFailed, records, reload } = useProgressRecords();
   // The sections below the seals are drawn after the first frame.
   const isRestVisible = useDeferredValue(isReady, false);
   const refreshControl = useRefreshControl(() =>
@@ -31,8 +30,8 @@ export const ProgressScreen = (): ReactElement => {
   return (
     <Screen header={<BackHeader title="Progress" />} {...refreshControl}>
       <CourseSwitcher />
-      {status === 'loading' && <ProgressSkeleton />}
-      {status === 'error' && (
+      {!isReady && !hasFailed && <ProgressSkeleton />}
+      {hasFailed && (
         <ErrorState
           title="Can’t open your progress"
           message="This phone’s storage didn’t answer. Nothing is lost."

@@ -37,8 +37,8 @@ export const RankingSection = ({ runId }: RankingSectionProps): ReactElement => 
           <RankingPlaceholder hasFailed={hasFailed} onRetry={refreshRows} />
         )}
         <Typography variant="caption" weight="regular" style={styles.explanation}>
-          A completed lesson is worth {POINTS_PER_COMPLETED_LESSON} points, and each day you move a
-          lesson forward {POINTS_PER_ACTIVE_DATE}, here or on the website. Your diary and sessions
+          Each completed lesson earns {POINTS_PER_COMPLETED_LESSON} points, and each day with lesson
+          progress earns {POINTS_PER_ACTIVE_DATE}, here or on the website. Your diary and sessions
           never count.
         </Typography>
       </Card>

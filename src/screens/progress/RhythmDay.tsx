@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Typography } from '../../components/Typography';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
+import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../utils/formatText';
 import { findRhythmLevel } from './rhythmLevels';
 
@@ -21,6 +22,7 @@ export const RhythmDay = ({
   studiedMin,
   isToday,
 }: RhythmDayProps): ReactElement => {
+  const { colors } = useTheme();
   const styles = useStyles();
   const level = findRhythmLevel(studiedMin);
   const dateLabel = `${dayOfMonth} ${monthLabel}${isToday ? ', today' : ''}`;
@@ -32,7 +34,14 @@ export const RhythmDay = ({
       aria-label={level ? `${dateLabel}: ${formatCount(studiedMin, 'minute')}` : dateLabel}
       style={styles.day}
     >
-      {level && <View style={[styles.circle, styles.fill, { opacity: level.opacity }]} />}
+      {level && (
+        <View
+          style={[
+            styles.circle,
+            { backgroundColor: colors[level.fillColor], opacity: level.opacity },
+          ]}
+        />
+      )}
       {isToday && <View style={[styles.circle, styles.today]} />}
       <Typography
         variant="secondary"
@@ -57,6 +66,5 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   circle: { position: 'absolute', inset: 0, borderRadius: RADII.round },
-  fill: { backgroundColor: colors.primary },
   today: { borderWidth: 2, borderColor: colors.accent },
 }));

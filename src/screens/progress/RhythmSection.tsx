@@ -10,6 +10,7 @@ import { useNow } from '../../hooks/useNow';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { toDateKey } from '../../utils/dateKeys';
 import { RhythmDay } from './RhythmDay';
 import { RhythmHeadline } from './RhythmHeadline';
@@ -21,6 +22,7 @@ interface RhythmSectionProps {
 }
 
 export const RhythmSection = ({ studyDays }: RhythmSectionProps): ReactElement => {
+  const { colors } = useTheme();
   const styles = useStyles();
   const now = useNow();
   const { monthStart, stepperProps } = useMonthStepper(now);
@@ -46,9 +48,9 @@ export const RhythmSection = ({ studyDays }: RhythmSectionProps): ReactElement =
           />
         </View>
         <View aria-hidden style={styles.legend}>
-          {RHYTHM_LEVELS.map(({ minMinutes, opacity }) => (
+          {RHYTHM_LEVELS.map(({ minMinutes, fillColor, opacity }) => (
             <View key={minMinutes} style={styles.legendItem}>
-              <View style={[styles.swatch, { opacity }]} />
+              <View style={[styles.swatch, { backgroundColor: colors[fillColor], opacity }]} />
               <Typography variant="caption">{minMinutes}+ min</Typography>
             </View>
           ))}
@@ -67,5 +69,5 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: SPACING.lg,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 12, height: 12, borderRadius: RADII.round, backgroundColor: colors.primary },
+  swatch: { width: 12, height: 12, borderRadius: RADII.round },
 }));

@@ -6,6 +6,7 @@ import { useHasOpenOverlay } from '../../components/openOverlays';
 import { showToast } from '../../components/showToast';
 import { type Seal, sortBySignificance } from '../../domain/seals';
 import { useAccount } from '../../hooks/useAccount';
+import { usePlayback } from '../../hooks/usePlayback';
 import { formatCount } from '../../utils/formatText';
 import { CelebrationDialog } from './CelebrationDialog';
 
@@ -17,13 +18,14 @@ export const SealCelebration = (): ReactElement | null => {
   const { seals, stores, services } = useAccount();
   const isContentVisible = useContext(ContentVisibilityContext);
   const isSessionLive = useStore(stores.liveSession, session => session !== null);
+  const isFullscreen = usePlayback(state => state.isFullscreen);
   const hasOpenOverlay = useHasOpenOverlay();
   const pendingSeals = useStore(
     seals.store,
     useShallow(({ records }) => [...records.values()].filter(seal => seal.pendingAnnouncement))
   );
   const [shownSeals, setShownSeals] = useState<Seal[]>([]);
-  const isUserBusy = !isContentVisible || isSessionLive;
+  const isUserBusy = !isContentVisible || isSessionLive || isFullscreen;
   const canAnnounce = !isUserBusy && !hasOpenOverlay && shownSeals.length === 0;
 
   useEffect(() => {

@@ -38,7 +38,7 @@ export const SealDetailSheet = ({
         />
         <Typography align="center">
           {isEarned
-            ? `${praise} This seal is yours to keep.`
+            ? `${praise}\nThis seal is yours to keep.`
             : `${formatRemainingSteps(goal)} ${rule}`}
         </Typography>
       </View>

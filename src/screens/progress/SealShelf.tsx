@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PressableArea } from '../../components/PressableArea';
 import { Typography } from '../../components/Typography';
 import type { SealGoal } from '../../domain/seals';
-import { SPACING } from '../../theme/spacing';
+import { GUTTER, SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { GoalArtwork } from './GoalArtwork';
 import { formatGoalLabel } from './sealTexts';
@@ -15,7 +15,9 @@ interface SealShelfProps {
 }
 
 const SEAL_WIDTH = 62;
-const ITEM_WIDTH = 84;
+const MIN_ITEM_WIDTH = 84;
+const ITEMS_PER_ROW = 4;
+const HORIZONTAL_INSET = GUTTER + SPACING.sm + 1;
 
 const formatCaption = ({ earnedAt, completedCount, requiredCount }: SealGoal): string => {
   if (earnedAt !== undefined) return 'Earned';
@@ -25,6 +27,10 @@ const formatCaption = ({ earnedAt, completedCount, requiredCount }: SealGoal): s
 /** A row of seals that scrolls sideways. */
 export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElement => {
   const { fontScale } = useTheme();
+  const rowWidth = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
+  // Half a seal at the edge shows that a longer row scrolls.
+  const visibleCount = goals.length > ITEMS_PER_ROW ? ITEMS_PER_ROW - 0.5 : ITEMS_PER_ROW;
+  const itemWidth = Math.max(MIN_ITEM_WIDTH * fontScale, rowWidth / visibleCount);
   const earnedCount = goals.filter(goal => goal.earnedAt !== undefined).length;
 
   return (
@@ -38,6 +44,7 @@ export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElem
       <FlatList
         horizontal
         data={goals}
+        extraData={itemWidth}
         initialNumToRender={5}
         windowSize={3}
         contentContainerStyle={styles.list}
@@ -45,10 +52,10 @@ export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElem
           <PressableArea
             aria-label={formatGoalLabel(goal)}
             onPress={() => onSelect(goal)}
-            style={[styles.item, { width: ITEM_WIDTH * Math.max(1, fontScale) }]}
+            style={[styles.item, { width: itemWidth }]}
           >
             <GoalArtwork goal={goal} width={SEAL_WIDTH} />
-            <Typography variant="caption" color="text" align="center" numberOfLines={2}>
+            <Typography variant="caption" color="text" align="center" numberOfLines={3}>
               {goal.title}
             </Typography>
             <Typography

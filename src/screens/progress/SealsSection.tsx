@@ -21,6 +21,11 @@ interface SealsSectionProps {
   records: ProgressRecords;
 }
 
+const TRAINING_SEAL_WIDTH = 88;
+const PRACTICE_SEAL_WIDTH = 62;
+/** More earned practice seals than this go in a row that scrolls sideways. */
+const MAX_PRACTICE_ROW_COUNT = 2;
+
 export const SealsSection = ({ course, records }: SealsSectionProps): ReactElement => {
   const styles = useStyles();
   const { progress, sessions, seals } = records;
@@ -59,7 +64,7 @@ export const SealsSection = ({ course, records }: SealsSectionProps): ReactEleme
           <SealSummaryRow
             heading="Training seal"
             goal={courseGoals.training}
-            sealWidth={96}
+            sealWidth={TRAINING_SEAL_WIDTH}
             onSelect={openDetail}
           />
           {renderShelf('Module seals', courseGoals.modules)}
@@ -70,11 +75,22 @@ export const SealsSection = ({ course, records }: SealsSectionProps): ReactEleme
           <SealSummaryRow
             heading="Next practice seal"
             goal={nextPracticeGoal}
-            sealWidth={62}
+            sealWidth={PRACTICE_SEAL_WIDTH}
             onSelect={openDetail}
           />
         )}
-        {renderShelf('Practice seals', earnedPracticeGoals)}
+        {earnedPracticeGoals.length > MAX_PRACTICE_ROW_COUNT
+          ? renderShelf('Practice seals', earnedPracticeGoals)
+          : earnedPracticeGoals.map(goal => (
+              <View key={goal.id} style={styles.divided}>
+                <SealSummaryRow
+                  heading="Practice seal"
+                  goal={goal}
+                  sealWidth={PRACTICE_SEAL_WIDTH}
+                  onSelect={openDetail}
+                />
+              </View>
+            ))}
       </Card>
       {archivedGoals.length > 0 && (
         <Card isPadded={false}>

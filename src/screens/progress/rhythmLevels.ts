@@ -3,15 +3,15 @@ import type { ColorToken } from '../../theme/colors';
 
 interface RhythmLevel {
   minMinutes: number;
-  /** Of the primary color behind the day's number. */
+  fillColor: ColorToken;
   opacity: number;
   textColor: ColorToken;
 }
 
 export const RHYTHM_LEVELS: RhythmLevel[] = [
-  { minMinutes: ACTIVE_DAY_MIN, opacity: 0.2, textColor: 'text' },
-  { minMinutes: 20, opacity: 0.45, textColor: 'text' },
-  { minMinutes: 45, opacity: 1, textColor: 'onFill' },
+  { minMinutes: ACTIVE_DAY_MIN, fillColor: 'brand', opacity: 0.2, textColor: 'text' },
+  { minMinutes: 20, fillColor: 'brand', opacity: 0.48, textColor: 'text' },
+  { minMinutes: 45, fillColor: 'primary', opacity: 1, textColor: 'onFill' },
 ];
 
 /** Undefined for a day that is not active. */

@@ -15,7 +15,7 @@ export const SEAL_TEXTS: Record<SealKind, SealTexts> = {
     name: 'Module seal',
     unit: 'lesson',
     rule: 'Complete every lesson of this module, here or on the website.',
-    praise: 'You completed every lesson of this module.',
+    praise: 'You completed the whole module.',
   },
   training: {
     name: 'Training seal',

@@ -35,7 +35,7 @@ export const useImageExport = (viewRef: RefObject<View | null>, title: string): 
       }
     } catch (error) {
       logWarning('Exporting the image failed', error);
-      showToast('Couldn’t create the image. Please try again.', 'danger');
+      showToast('Couldn’t export the image. Please try again.', 'danger');
     } finally {
       setActiveAction(undefined);
     }

@@ -1,3 +1,4 @@
+import { useShallow } from 'zustand/react/shallow';
 import type { CoachingSession } from '../../domain/coachingSession';
 import type { LessonProgress } from '../../domain/lessonProgress';
 import type { StudyDaysByDate } from '../../domain/rhythm';
@@ -8,6 +9,7 @@ import type { RecordStoreState } from '../../store/createRecordStore';
 import { runDetached } from '../../utils/runDetached';
 
 export interface ProgressRecords {
+  /** Only the completed lessons, so that a lesson that is playing renders nothing here. */
   progress: ReadonlyMap<string, LessonProgress>;
   sessions: ReadonlyMap<string, CoachingSession>;
   seals: ReadonlyMap<string, Seal>;
@@ -15,7 +17,8 @@ export interface ProgressRecords {
 }
 
 interface ProgressRecordsState {
-  status: RecordStoreState<unknown>['status'];
+  isReady: boolean;
+  hasFailed: boolean;
   records: ProgressRecords;
   reload: () => void;
 }
@@ -25,30 +28,28 @@ const selectState = <Data>(state: RecordStoreState<Data>): RecordStoreState<Data
 /** The stored records that the Progress screen is computed from. */
 export const useProgressRecords = (): ProgressRecordsState => {
   const { stores, seals: sealTracker } = useAccount();
-  const progress = useRecordStore(stores.progress, selectState);
+  const progress = useRecordStore(
+    stores.progress,
+    useShallow(({ records }) => new Map([...records].filter(([, row]) => row.completed)))
+  );
   const sessions = useRecordStore(stores.coachingSessions, selectState);
   const seals = useRecordStore(sealTracker.store, selectState);
   const studyDays = useRecordStore(stores.studyDays, selectState);
-  const statuses = [sessions.status, seals.status, studyDays.status];
+  const states = [sessions, seals, studyDays];
 
   return {
-    status: statuses.includes('error')
-      ? 'error'
-      : statuses.includes('loading')
-        ? 'loading'
-        : 'ready',
+    isReady: states.every(({ status }) => status === 'ready'),
+    hasFailed: states.some(({ status }) => status === 'error'),
     records: {
-      progress: progress.records,
+      progress,
       sessions: sessions.records,
       seals: seals.records,
       studyDays: studyDays.records,
     },
-    reload: () =>
-      runDetached(
-        'Loading records',
-        Promise.all(
-          [stores.coachingSessions, sealTracker.store, stores.studyDays].map(store => store.load())
-        )
-      ),
+    reload: () => {
+      for (const store of [stores.coachingSessions, sealTracker.store, stores.studyDays]) {
+        runDetached('Loading records', store.load());
+      }
+    },
   };
 };
