@@ -21,7 +21,7 @@ it('shows the own row outside the top 10 without a rank', async () => {
   const services = createTestServices();
   services.ranking.publishRows('run-1', [...buildTopRows(), buildRankingRow('Test User', 5, true)]);
   await renderScreen('Progress', { services });
-  expect(screen.getByLabelText('Test User, You, 5 points')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Test User, You, 5 points')).toBeOnTheScreen();
 });
 
 it('shows an offline choice to hide as pending', async () => {
