@@ -1,14 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { PressableArea } from '../../components/PressableArea';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
 import type { CourseModule } from '../../domain/course';
 import { useCompletedLessonCount } from '../../hooks/useLessonProgress';
-import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../utils/formatText';
@@ -30,7 +29,6 @@ export const ModuleHeaderRow = memo(function ModuleHeaderRow({
   onExpandedChange,
 }: ModuleHeaderRowProps): ReactElement {
   const { colors } = useTheme();
-  const styles = useStyles();
   const completedCount = useCompletedLessonCount(module.lessons);
   const lessonCount = module.lessons.length;
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
@@ -82,7 +80,7 @@ export const ModuleHeaderRow = memo(function ModuleHeaderRow({
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -91,14 +89,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: SPACING.md,
   },
   // The lesson rows continue the card.
-  expandedCard: {
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    borderBottomColor: colors.border,
-  },
+  expandedCard: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   emptyCard: { marginTop: SPACING.md, gap: SPACING.xs },
   button: { flex: 1, gap: 6, paddingVertical: SPACING.md, paddingRight: SPACING.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   bar: { flex: 1 },
-}));
+});
