@@ -33,3 +33,10 @@ export const finishDebrief = async (page: Page, { whatWorked = '', toTry = '' } 
   await tapButton(page, whatWorked || toTry ? 'Done' : 'Skip for now');
   await expect(page.getByRole('heading', { name: 'Session summary' })).toBeVisible();
 };
+
+/** Opens the picker behind `buttonName` and enters `value`, as `YYYY-MM-DD` or `HH:MM`. */
+export const pickTime = async (page: Page, buttonName: string | RegExp, value: string) => {
+  await tapButton(page, buttonName);
+  await page.getByRole('textbox', { name: /^(Date|Time) \(/ }).fill(value);
+  await tapButton(page, 'Done');
+};

@@ -29,5 +29,9 @@ export const LiveSessionScreen = ({
   }, [storedSession, isFocused, session, coachingSessions, navigation]);
 
   if (!session) return null;
-  return isOverdue ? <OverdueSessionView session={session} /> : <LiveSessionView session={session} />;
+  return isOverdue ? (
+    <OverdueSessionView session={session} />
+  ) : (
+    <LiveSessionView session={session} />
+  );
 };

@@ -6,7 +6,9 @@ import { formatMinutes } from '../../utils/formatText';
 export type Grouping = 'months' | 'clients';
 
 export const getGroupTitle = ({ latestSession }: SessionGroup, grouping: Grouping): string =>
- grouping === 'months' ? format(latestSession.startedAt, 'MMMM yyyy') : latestSession.clientAlias || 'No alias';
+  grouping === 'months'
+    ? format(latestSession.startedAt, 'MMMM yyyy')
+    : latestSession.clientAlias || 'No alias';
 
 export const getSessionTitle = ({ clientAlias }: Pick<CoachingSession, 'clientAlias'>): string =>
   clientAlias || 'Coaching session';

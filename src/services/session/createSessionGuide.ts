@@ -43,10 +43,7 @@ export interface SessionGuide {
   addSession(session: ManualSession): Promise<void>;
 }
 
-export const createSessionGuide = (
-  context: AccountContext,
-  catalog: Catalog
-): SessionGuide => {
+export const createSessionGuide = (context: AccountContext, catalog: Catalog): SessionGuide => {
   const { lifecycle, services } = context;
   const { liveSession, coachingSessions } = context.stores;
   const clock = createSessionClock(context);

@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TEST_USER } from '../../../test/builders';
+import { createTestServices } from '../../../test/createTestServices';
+import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { buildCoachingSession } from '../../../test/sessionBuilders';
+
+test('starting a session pauses playback', async () => {
+  const { account } = await renderScreen('Session');
+  const pause = jest.spyOn(account.playback, 'pause');
+  fireEvent.press(screen.getByRole('button', { name: 'Start session' }));
+  await advanceTime();
+  expect(pause).toHaveBeenCalledTimes(1);
+});
+
+test('a session can be timed when the method failed to load', async () => {
+  const services = createTestServices();
+  services.content.fetchMethodPhases.mockRejectedValue(new Error('unavailable'));
+  await renderScreen('Session', { services });
+  expect(screen.getByText(/The method isn’t on this phone yet/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Start session' }));
+  await advanceTime();
+  expect(screen.getByText('Total 0:00 of 60 min')).toBeOnTheScreen();
+});
+
+test('a record without a goal, next step, debrief or phase names opens unchanged', async () => {
+  const key = `waymark/${TEST_USER.uid}/coachingSessions/old`;
+  const value =
+    '{"version":1,"data":{"id":"old","clientAlias":"Anna","startedAt":1799740800000,"endedAt":1799742600000,"plannedMin":30,"phaseTimes":[600,1200],"notes":"First notes"}}';
+  const services = createTestServices();
+  await services.storage.multiSet([[key, value]]);
+
+  await renderScreen('SessionDetail', { services, params: { sessionId: 'old' } });
+
+  expect(screen.getByDisplayValue('First notes')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Phase 2: Actual 20:00')).toBeOnTheScreen();
+  expect(await services.storage.multiGet([key])).toEqual([[key, value]]);
+});
+
+test('a keystroke in the notes rewrites only its own record', async () => {
+  const { services } = await renderScreen('SessionDetail', {
+    params: { sessionId: 'a' },
+    arrange: ({ stores }) =>
+      stores.coachingSessions.updateAll(['a', 'b'], (_, id) => buildCoachingSession({ id })),
+  });
+  const multiSet = jest.spyOn(services.storage, 'multiSet');
+
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'N');
+  await advanceTime();
+
+  expect(multiSet.mock.calls.flat(2).map(([key]) => key)).toEqual([
+    `waymark/${TEST_USER.uid}/coachingSessions/a`,
+  ]);
+});
+
+test('the practice log has phase averages for a user without a training', async () => {
+  await renderScreen('SessionHistory', {
+    services: createTestServices({ purchases: [] }),
+    arrange: ({ stores }) =>
+      stores.coachingSessions.save('session-1', buildCoachingSession({ phaseTimes: [1, 2, 1] })),
+  });
+  fireEvent.press(screen.getByRole('radio', { name: 'Phases' }));
+  await advanceTime();
+  expect(screen.getByLabelText('Open: Your average 25%, The method 17%')).toBeOnTheScreen();
+});
