@@ -3,7 +3,9 @@ import { createEmitter } from '../src/utils/createEmitter';
 const MAX_FUTURE_MS = 5 * 60_000;
 
 /** Holds progress rows and applies the same checks as firestore.rules. */
-export const createFakeProgressServer = (getServerTime = () => Date.now()) => {
+export const createFakeProgressServer = () => {
+  const clock = { offsetMs: 0 };
+  const getServerTime = () => Date.now() + clock.offsetMs;
   const rowsByUid = new Map();
   const changes = createEmitter();
   const refusedLessonIds = new Set();
@@ -49,5 +51,5 @@ export const createFakeProgressServer = (getServerTime = () => Date.now()) => {
     },
   });
 
-  return { getRows, writeRow, refusedLessonIds, connect };
+  return { clock, getRows, writeRow, refusedLessonIds, connect };
 };

@@ -69,12 +69,15 @@ export const applyServerRow = (
   return buildLocalRow(merged, dirty, local);
 };
 
-/** An unchanged row adopts `server` whole, because a fast clock's time must be given up. */
+/**
+ * Each local change raises `updatedAt`. A row without one since `uploaded` adopts `server` whole,
+ * which gives up the time of a fast clock.
+ */
 export const applyUploadResult = (
   local: LessonProgress | undefined,
   uploaded: ServerProgress,
   server: ServerProgress
 ): LessonProgress =>
-  local && isSameProgress(local, uploaded)
+  local?.updatedAt === uploaded.updatedAt
     ? buildLocalRow(server, false, local)
     : applyServerRow(local, server);
