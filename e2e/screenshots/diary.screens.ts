@@ -41,13 +41,13 @@ const writeDiary = async (page, uid) => {
     lessonNotes: [
       buildLessonNote({
         lessonId: 'mastery-m2-l2',
-        lessonTitle: 'Three levels of listening',
+        lessonTitle: 'Questions that open a door',
         createdAt: getTimeHoursAgo(25),
       }),
       buildLessonNote({
         id: 'note-2',
         lessonId: 'mastery-m2-l2',
-        lessonTitle: 'Three levels of listening',
+        lessonTitle: 'Questions that open a door',
         positionSec: 95,
         text: 'Silence is the client thinking. Don’t rescue them from it.',
         createdAt: getTimeHoursAgo(25.2),

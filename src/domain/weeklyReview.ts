@@ -7,7 +7,7 @@ const GUIDING_QUESTIONS = [
   'What will you practice next week?',
 ];
 
-export const FREE_TEXT_QUESTION = 'Anything else on your mind?';
+const FREE_TEXT_QUESTION = 'Anything else on your mind?';
 
 export const createWeeklyReview = (weekStart: string, now: number): DiaryEntry => ({
   id: getWeeklyReviewId(weekStart),

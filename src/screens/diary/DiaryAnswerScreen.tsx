@@ -1,7 +1,9 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -11,6 +13,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { useNow } from '../../hooks/useNow';
 import { useRecordStore } from '../../hooks/useRecordStore';
+import { useResource } from '../../hooks/useResource';
 import { SPACING } from '../../theme/spacing';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDay } from '../../utils/formatDates';
@@ -18,12 +21,16 @@ import { DeleteRecordButton } from './DeleteRecordButton';
 import { useDeleteAndGoBack } from './useDeleteAndGoBack';
 
 /** Shows the stored answer alone, so it works after the prompt has left the cache. */
-export const DiaryAnswerScreen = ({ route }: ScreenProps<'DiaryAnswer'>): ReactElement => {
+export const DiaryAnswerScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'DiaryAnswer'>): ReactElement => {
   const { promptId } = route.params;
-  const { stores } = useAccount();
+  const { schedule, stores } = useAccount();
   const formatTime = useFormatTime();
   const now = useNow();
   const answer = useRecordStore(stores.promptAnswers, state => state.records.get(promptId));
+  const isPromptOpen = useResource(schedule.prompts).items?.some(({ id }) => id === promptId);
   const deleteAnswer = useDeleteAndGoBack(stores.promptAnswers, promptId);
 
   if (!answer) {
@@ -56,6 +63,18 @@ export const DiaryAnswerScreen = ({ route }: ScreenProps<'DiaryAnswer'>): ReactE
           </Typography>
         ) : null}
       </Card>
+      {isPromptOpen ? (
+        <Button
+          variant="secondary"
+          icon={Pencil}
+          label="Change answer"
+          onPress={() => navigation.navigate('Prompt', { promptId })}
+        />
+      ) : (
+        <Typography variant="secondary" color="textMuted" align="center">
+          This question has closed. Your answer stays as you wrote it.
+        </Typography>
+      )}
     </Screen>
   );
 };

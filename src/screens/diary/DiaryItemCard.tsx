@@ -3,11 +3,13 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Play from 'lucide-react-native/icons/play';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { Tag } from '../../components/Tag';
 import { Typography } from '../../components/Typography';
 import type { DiaryItem } from '../../domain/diaryItems';
 import { SPACING } from '../../theme/spacing';
@@ -34,11 +36,7 @@ const APPEARANCES: Record<DiaryItem['kind'], { label: string; icon: LucideIcon; 
 
 const formatKind = (item: DiaryItem): string => {
   const { label } = APPEARANCES[item.kind];
-  if (item.kind === 'review') return `${label} of ${formatWeek(item.weekStart, item.time)}`;
-  if (item.kind === 'lessonNote' && item.positionSec !== undefined) {
-    return `${label} at ${formatClock(item.positionSec)}`;
-  }
-  return label;
+  return item.kind === 'review' ? `${label} of ${formatWeek(item.weekStart, item.time)}` : label;
 };
 
 export const DiaryItemCard = ({
@@ -62,6 +60,9 @@ export const DiaryItemCard = ({
           </Typography>
         </View>
         {children}
+        {item.kind === 'lessonNote' && item.positionSec !== undefined && (
+          <Tag tone="accent" icon={Play} label={formatClock(item.positionSec)} style={styles.tag} />
+        )}
       </View>
     </Card>
   );
@@ -70,6 +71,7 @@ export const DiaryItemCard = ({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 14, marginBottom: SPACING.sm },
   content: { flex: 1, gap: SPACING.xs },
+  tag: { marginTop: 2 },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

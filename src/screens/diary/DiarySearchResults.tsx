@@ -93,5 +93,5 @@ export const DiarySearchResults = memo(function DiarySearchResults({
 
 const styles = StyleSheet.create({
   skeletons: { gap: SPACING.sm },
-  count: { marginBottom: SPACING.sm, marginLeft: SPACING.xs },
+  count: { marginVertical: SPACING.sm, marginLeft: SPACING.xs },
 });

@@ -1,9 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BackHeader } from '../../components/BackHeader';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { GUTTER, SPACING } from '../../theme/spacing';
+import { SearchHeader } from '../../components/SearchHeader';
 import { DiarySearchResults } from './DiarySearchResults';
 
 export const DiarySearchScreen = (): ReactElement => {
@@ -11,21 +8,12 @@ export const DiarySearchScreen = (): ReactElement => {
   const deferredQuery = useDeferredValue(query);
 
   return (
-    <Screen header={<BackHeader title="Search the diary" />} isScrollable={false} isPadded={false}>
-      <View style={styles.field}>
-        <SearchField
-          label="Search the diary"
-          placeholder="A word, a lesson or a client"
-          value={query}
-          onChangeText={setQuery}
-          autoFocus
-        />
-      </View>
+    <Screen
+      header={<SearchHeader label="Search the diary" value={query} onChangeText={setQuery} />}
+      isScrollable={false}
+      isPadded={false}
+    >
       <DiarySearchResults query={deferredQuery} />
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  field: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
-});

@@ -72,6 +72,7 @@ export const ReviewForm = ({ weekStart }: ReviewFormProps): ReactElement => {
           <AutosaveTextField
             key={question}
             label={question}
+            placeholder="A sentence is enough"
             initialText={text}
             siblingText={fields
               .map(field => (field.question === question ? '' : field.text))
