@@ -33,3 +33,14 @@ export const setOffline = async (page: Page, isOffline: boolean) => {
 
 export const setAppActivity = (page: Page, activity: 'active' | 'inactive' | 'background') =>
   page.evaluate(value => waymarkDevice.appState.setActivity(value), activity);
+
+/** Needs `page.clock.install()`. */
+export const leaveApp = async (page: Page, durationMs: number) => {
+  await setAppActivity(page, 'background');
+  await page.clock.fastForward(durationMs);
+  await setAppActivity(page, 'active');
+};
+
+/** Sets how the biometric prompt answers from now on. */
+export const setPromptResult = (page: Page, result) =>
+  page.evaluate(value => (waymarkDevice.biometrics.result = value), result);
