@@ -126,9 +126,11 @@ test('forgotten session and full disk', async ({ page, capture, launchApp }) => 
   await tapButton(page, 'Notes');
   await getTextbox(page, 'Notes').fill('Wants the title, not the meetings.');
   await capture('session-notes-full-disk');
+  await page.evaluate(() => (waymarkDevice.storage.faults.isDiskFull = false));
+  await getTextbox(page, 'Notes').fill('Wants the title.');
   await tapButton(page, 'Done');
   await page.clock.fastForward('03:00:00');
-  await capture('session-overdue');
+  await capture('session-overdue', { isFullHeight: true });
 });
 
 test('practice log', async ({ page, capture, launchApp }) => {

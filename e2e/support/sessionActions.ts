@@ -31,7 +31,7 @@ export const finishDebrief = async (page: Page, { whatWorked = '', toTry = '' } 
   await getTextbox(page, 'What worked?').fill(whatWorked);
   await getTextbox(page, 'One thing to try next time').fill(toTry);
   await tapButton(page, whatWorked || toTry ? 'Done' : 'Skip for now');
-  await expect(page.getByRole('heading', { name: 'Session summary' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Summary', exact: true })).toBeVisible();
 };
 
 /** Opens the picker behind `buttonName` and enters `value`, as `YYYY-MM-DD` or `HH:MM`. */

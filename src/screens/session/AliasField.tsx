@@ -23,7 +23,7 @@ export const AliasField = ({ value, sessions, onChange }: AliasFieldProps): Reac
       <TextField
         label="Client alias (optional)"
         icon={UserRound}
-        placeholder="Initials or a nickname"
+        placeholder="Initials will do"
         value={value}
         error={getAliasError(value)}
         autoCapitalize="words"

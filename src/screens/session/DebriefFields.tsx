@@ -18,13 +18,13 @@ export const DebriefFields = ({ session: { id, debrief } }: DebriefFieldsProps):
     <>
       <AutosaveTextField
         label="What worked?"
-        placeholder="A question, a silence, a moment that moved things"
+        placeholder="A question, a silence, a moment"
         initialText={debrief?.whatWorked ?? ''}
         onSave={whatWorked => saveDebrief({ whatWorked })}
       />
       <AutosaveTextField
         label="One thing to try next time"
-        placeholder="Small enough to remember mid-session"
+        placeholder="Small enough to remember"
         hint="You’ll see this when you start your next session."
         initialText={debrief?.toTry ?? ''}
         onSave={toTry => saveDebrief({ toTry })}

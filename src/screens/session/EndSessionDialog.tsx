@@ -12,21 +12,26 @@ import { useEndSession } from './useEndSession';
 
 interface EndSessionDialogProps {
   session: LiveSession;
+  initialStep?: 'end' | 'discard';
   onClose: () => void;
 }
 
 // Both steps render one ConfirmDialog, because iOS cannot present a modal while another closes.
-export const EndSessionDialog = ({ session, onClose }: EndSessionDialogProps): ReactElement => {
+export const EndSessionDialog = ({
+  session,
+  initialStep = 'end',
+  onClose,
+}: EndSessionDialogProps): ReactElement => {
   const { sessionGuide } = useAccount();
   const endSession = useEndSession();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [step, setStep] = useState(initialStep);
 
   const closeAndRun = (action: () => void) => (): void => {
     onClose();
     action();
   };
 
-  return isDiscarding ? (
+  return step === 'discard' ? (
     <ConfirmDialog
       isVisible
       isDestructive
@@ -59,7 +64,7 @@ export const EndSessionDialog = ({ session, onClose }: EndSessionDialogProps): R
         label="False start? Discard it"
         variant="ghost"
         size="small"
-        onPress={() => setIsDiscarding(true)}
+        onPress={() => setStep('discard')}
       />
     </ConfirmDialog>
   );

@@ -50,3 +50,11 @@ test('a session that is still going returns to the guide', async () => {
   await pressButton('It’s still going');
   expect(screen.getByText('Total 2:00:00 of 60 min')).toBeOnTheScreen();
 });
+
+test('a forgotten false start is discarded after a confirmation', async () => {
+  const { account } = await renderLiveSession({ segmentStartedAt: Date.now() - 120 * MINUTE_MS });
+  await pressButton('It never took place');
+  expect(account.stores.liveSession.getState()).not.toBeNull();
+  await pressButton('Discard');
+  expect(account.stores.liveSession.getState()).toBeNull();
+});

@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Pointer from 'lucide-react-native/icons/pointer';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
@@ -11,6 +12,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { Screen } from '../../components/Screen';
+import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { TimePickerSheet } from '../../components/TimePickerSheet';
 import { Typography } from '../../components/Typography';
 import type { LiveSession } from '../../domain/liveSession';
@@ -21,6 +23,7 @@ import { useFormatTime } from '../../hooks/useFormatTime';
 import { useNow } from '../../hooks/useNow';
 import { SPACING } from '../../theme/spacing';
 import { formatDay } from '../../utils/formatDates';
+import { EndSessionDialog } from './EndSessionDialog';
 import { formatDuration, getSessionTitle } from './formatSession';
 import { useEndSession } from './useEndSession';
 
@@ -35,6 +38,7 @@ export const OverdueSessionView = ({ session }: OverdueSessionViewProps): ReactE
   const now = useNow();
   const [isPicking, setIsPicking] = useState(false);
   const [isPickInvalid, setIsPickInvalid] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const plannedEndAt = getPlannedEndAt(session);
   const suggestions = [
     { title: 'As planned', icon: CalendarCheck, endAt: plannedEndAt },
@@ -60,13 +64,14 @@ export const OverdueSessionView = ({ session }: OverdueSessionViewProps): ReactE
         />
       }
     >
+      <StorageFailureStrip />
       <View style={styles.intro}>
         <IconTile icon={AlarmClock} tone="accent" size={56} />
         <Typography role="heading" variant="screenTitle">
           When did this session end?
         </Typography>
         <Typography>
-          {`The timer has run more than an hour past the ${session.plannedMin} min you planned. Your notes are safe.`}
+          {`The timer is over an hour past the ${session.plannedMin} min you planned.`}
         </Typography>
       </View>
       <ListGroup
@@ -90,6 +95,21 @@ export const OverdueSessionView = ({ session }: OverdueSessionViewProps): ReactE
         <NoticeStrip
           tone="danger"
           message={`Choose a time between ${formatTime(session.segmentStartedAt)}, when the last phase began, and now.`}
+        />
+      )}
+      <ListGroup>
+        <ListRow
+          icon={Trash2}
+          tone="danger"
+          title="It never took place"
+          onPress={() => setIsDiscarding(true)}
+        />
+      </ListGroup>
+      {isDiscarding && (
+        <EndSessionDialog
+          session={session}
+          initialStep="discard"
+          onClose={() => setIsDiscarding(false)}
         />
       )}
       {isPicking && (

@@ -29,12 +29,12 @@ export const PhaseSelector = ({ session }: PhaseSelectorProps): ReactElement => 
   const { phases, phaseIndex } = session;
   const phaseTimes = getPhaseTimes(session, now);
   const { name } = getCurrentPhase(session);
-  const position = `Phase ${phaseIndex + 1} of ${phases.length}`;
+  const position = `${phaseIndex + 1} of ${phases.length}`;
 
   return (
     <>
       <PressableArea
-        aria-label={`${position}: ${name}. Go to another phase`}
+        aria-label={`Phase ${position}: ${name}. Go to another phase`}
         onPress={() => setIsOpen(true)}
         style={styles.selector}
       >

@@ -40,19 +40,16 @@ export const SessionDetailScreen = ({
         <Screen
           key={sessionId}
           header={
-            <>
-              <BackHeader
-                title="Session summary"
-                actions={
-                  <IconButton
-                    icon={Trash2}
-                    label="Delete session"
-                    onPress={() => setIsDeleting(true)}
-                  />
-                }
-              />
-              <StorageFailureStrip />
-            </>
+            <BackHeader
+              title="Summary"
+              actions={
+                <IconButton
+                  icon={Trash2}
+                  label="Delete session"
+                  onPress={() => setIsDeleting(true)}
+                />
+              }
+            />
           }
         >
           <SessionSummaryCard session={session} />
@@ -63,6 +60,7 @@ export const SessionDetailScreen = ({
             </>
           )}
           <SectionHeader title="Your record" />
+          <StorageFailureStrip />
           <SessionFields session={session} />
           <SectionHeader title="Debrief" />
           <Card>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -23,9 +24,15 @@ export const SessionScreen = (): ReactElement => {
   const history = useSessionHistory();
   const refreshControl = useRefreshControl(() => sessionGuide.method.refresh());
   const [plannedMin, setPlannedMin] = useState(DEFAULT_PLANNED_MIN);
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (isLive) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isLive]);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <ScreenHeader
           title="Session"

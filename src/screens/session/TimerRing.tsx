@@ -7,6 +7,7 @@ interface TimerRingProps {
   /** From 1 to `RING_STEP_COUNT`. */
   remainingSteps: number;
   color: ColorToken;
+  size: number;
 }
 
 export const RING_STEP_COUNT = 180;
@@ -18,6 +19,7 @@ export const RING_STEP_COUNT = 180;
 export const TimerRing = memo(function TimerRing({
   remainingSteps,
   color,
+  size,
 }: TimerRingProps): ReactElement {
   const { colors } = useTheme();
 
@@ -28,8 +30,8 @@ export const TimerRing = memo(function TimerRing({
       initialRemainingTime={remainingSteps}
       colors={colors[color] as ColorHex}
       trailColor={colors.track as ColorHex}
-      size={156}
-      strokeWidth={10}
+      size={size}
+      strokeWidth={size / 16}
     />
   );
 });
