@@ -111,21 +111,32 @@ test('the ranking follows a new score while it is open', async ({ page }) => {
   await expect(getRankingRow(page, 'You, 25 points')).toBeVisible({ timeout: 40_000 });
 });
 
-test('hiding offline survives a restart and uploads on reconnect', async ({ page }) => {
-  const participant = await createParticipant();
-  await signIn(page, participant);
-  await openProgress(page);
-  await setOffline(page, true);
-  await getHideSwitch(page).click();
-  await expect(page.getByText('Waiting to sync')).toBeVisible();
-  await page.reload();
-  await openProgress(page);
-  await expect(getHideSwitch(page)).toBeChecked();
+test.describe('hiding offline', () => {
+  let participant;
 
-  await setOffline(page, false);
+  test.beforeEach(async ({ page }) => {
+    participant = await createParticipant();
+    await signIn(page, participant);
+    await openProgress(page);
+    await setOffline(page, true);
+    await getHideSwitch(page).click();
+    await expect(page.getByText('Waiting to sync')).toBeVisible();
+  });
 
-  await expect.poll(() => readHiddenFlag(participant.uid)).toBe(true);
-  await expect(page.getByText('Waiting to sync')).toBeHidden();
+  test('uploads on reconnect', async ({ page }) => {
+    await setOffline(page, false);
+
+    await expect.poll(() => readHiddenFlag(participant.uid)).toBe(true);
+    await expect(page.getByText('Waiting to sync')).toBeHidden();
+  });
+
+  test('is still pending after a restart', async ({ page }) => {
+    await page.reload();
+    await openProgress(page);
+
+    await expect(getHideSwitch(page)).toBeChecked();
+    await expect(page.getByText('Waiting to sync')).toBeVisible();
+  });
 });
 
 test('the hide switch follows a change made on the website', async ({ page }) => {
