@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
@@ -30,9 +30,11 @@ export const LiveSessionView = ({ session }: LiveSessionViewProps): ReactElement
   const scrollRef = useRef<ScrollView>(null);
   const [editedField, setEditedField] = useState<LiveTextField>();
   const [isEnding, setIsEnding] = useState(false);
+  // The timers and the questions are drawn first.
+  const isRestVisible = useDeferredValue(true, false);
   const previous = useMemo(
-    () => findPreviousAgreement(sessions, clientAlias),
-    [sessions, clientAlias]
+    () => (isRestVisible ? findPreviousAgreement(sessions, clientAlias) : undefined),
+    [isRestVisible, sessions, clientAlias]
   );
 
   useEffect(() => {
@@ -67,7 +69,7 @@ export const LiveSessionView = ({ session }: LiveSessionViewProps): ReactElement
       <TimerPanel session={session} onOpenNotes={() => setEditedField('notes')} />
       <PhaseQuestions questions={getCurrentPhase(session).questions} />
       {previous && phaseIndex === 0 && <PreviousAgreement session={previous} />}
-      <LiveTextRows session={session} onEdit={setEditedField} />
+      {isRestVisible && <LiveTextRows session={session} onEdit={setEditedField} />}
       {editedField && (
         <LiveTextSheet
           field={editedField}

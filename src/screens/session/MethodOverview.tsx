@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Card } from '../../components/Card';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -12,7 +12,9 @@ interface MethodOverviewProps {
   plannedMin: number;
 }
 
-export const MethodOverview = ({ plannedMin }: MethodOverviewProps): ReactElement => {
+export const MethodOverview = memo(function MethodOverview({
+  plannedMin,
+}: MethodOverviewProps): ReactElement {
   const { sessionGuide } = useAccount();
   const { phases, isLoading } = useMethod();
   const [expandedIndex, setExpandedIndex] = useState<number>();
@@ -47,4 +49,4 @@ export const MethodOverview = ({ plannedMin }: MethodOverviewProps): ReactElemen
       )}
     </>
   );
-};
+});

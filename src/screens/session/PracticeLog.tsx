@@ -42,54 +42,57 @@ export const PracticeLog = ({ sessions }: PracticeLogProps): ReactElement => {
     tab === 'sessions' ? sessions : (openGroup?.sessions ?? groups);
 
   return (
-    <FlatList
-      // Another list starts at its top, with a new render window.
-      key={openGroup?.key}
-      data={items}
-      keyExtractor={item => ('key' in item ? `group-${item.key}` : item.id)}
-      initialNumToRender={7}
-      maxToRenderPerBatch={6}
-      windowSize={5}
-      contentContainerStyle={[padding, styles.list]}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <PracticeTotalsCard totals={getPracticeTotals(clientGroups)} />
-          <PracticeLogTabs
-            value={tab}
-            onChange={nextTab => {
-              setTab(nextTab);
-              setOpenGroupKey(undefined);
-            }}
-          />
-          {openGroup && (
-            <SectionHeader
-              title={getGroupTitle(openGroup, grouping)}
-              actionLabel={`All ${grouping}`}
-              onAction={() => setOpenGroupKey(undefined)}
+    <>
+      <PracticeLogTabs
+        value={tab}
+        onChange={nextTab => {
+          setTab(nextTab);
+          setOpenGroupKey(undefined);
+        }}
+      />
+      <FlatList
+        // Another list starts at its top, with a new render window.
+        key={`${tab}-${openGroup?.key}`}
+        data={items}
+        keyExtractor={item => ('key' in item ? `group-${item.key}` : item.id)}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        contentContainerStyle={[padding, styles.list]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <PracticeTotalsCard totals={getPracticeTotals(clientGroups)} />
+
+            {openGroup && (
+              <SectionHeader
+                title={getGroupTitle(openGroup, grouping)}
+                actionLabel={`All ${grouping}`}
+                onAction={() => setOpenGroupKey(undefined)}
+              />
+            )}
+            {tab === 'phases' && <PhaseSharesChart sessions={sessions} />}
+          </View>
+        }
+        renderItem={({ item }) =>
+          'key' in item ? (
+            <SessionGroupRow
+              group={item}
+              grouping={grouping}
+              maxSec={maxGroupSec}
+              onPress={() => setOpenGroupKey(item.key)}
             />
-          )}
-          {tab === 'phases' && <PhaseSharesChart sessions={sessions} />}
-        </View>
-      }
-      renderItem={({ item }) =>
-        'key' in item ? (
-          <SessionGroupRow
-            group={item}
-            grouping={grouping}
-            maxSec={maxGroupSec}
-            onPress={() => setOpenGroupKey(item.key)}
-          />
-        ) : (
-          <Card isPadded={false}>
-            <SessionRow session={item} now={now} />
-          </Card>
-        )
-      }
-    />
+          ) : (
+            <Card isPadded={false}>
+              <SessionRow session={item} now={now} />
+            </Card>
+          )
+        }
+      />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  header: { gap: SPACING.md },
+  header: { gap: SPACING.md, marginBottom: SPACING.xs },
 });

@@ -39,6 +39,6 @@ export const PracticeLogTabs = ({ value, onChange }: PracticeLogTabsProps): Reac
 );
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: -GUTTER },
+  row: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });

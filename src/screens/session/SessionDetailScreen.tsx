@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -24,6 +24,8 @@ export const SessionDetailScreen = ({
   const { sessionId } = route.params;
   const { coachingSessions } = useAccount().stores;
   const [isDeleting, setIsDeleting] = useState(false);
+  // The text fields are below the fold, and follow the first frame.
+  const areFieldsVisible = useDeferredValue(true, false);
 
   const deleteSession = (): void => {
     setIsDeleting(false);
@@ -59,13 +61,17 @@ export const SessionDetailScreen = ({
               <PhaseTimesChart phases={session.phases} phaseTimes={session.phaseTimes} />
             </>
           )}
-          <SectionHeader title="Your record" />
-          <StorageFailureStrip />
-          <SessionFields session={session} />
-          <SectionHeader title="Debrief" />
-          <Card>
-            <DebriefFields session={session} />
-          </Card>
+          {areFieldsVisible && (
+            <>
+              <SectionHeader title="Your record" />
+              <StorageFailureStrip />
+              <SessionFields session={session} />
+              <SectionHeader title="Debrief" />
+              <Card>
+                <DebriefFields session={session} />
+              </Card>
+            </>
+          )}
           <ConfirmDialog
             isVisible={isDeleting}
             isDestructive
