@@ -56,7 +56,7 @@ export const MiniPlayer = (): ReactElement | null => {
             </Typography>
             <Typography
               variant="caption"
-              color={failureMessage ? 'warning' : 'textMuted'}
+              color={failureMessage ? 'text' : 'textMuted'}
               numberOfLines={failureMessage ? 3 : 1}
             >
               {detail}

@@ -4,17 +4,15 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { PressableArea } from '../../components/PressableArea';
 import { PLAYBACK_RATES } from '../../domain/playback';
 import { useAccount } from '../../hooks/useAccount';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import type { SleepTimerSetting, SleepTimerState } from '../../services/playback/createSleepTimer';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
-import { useTheme } from '../../theme/useTheme';
+import { SPACING } from '../../theme/spacing';
 import { formatMinutes } from '../../utils/formatText';
-import { CONTROL_COLORS, type ControlAppearance } from './controlAppearance';
-import { PlayerLabel } from './PlayerLabel';
+import type { ControlAppearance } from './controlAppearance';
+import { OptionButton } from './OptionButton';
 
 interface PlaybackOptionsProps {
   appearance: ControlAppearance;
@@ -38,8 +36,6 @@ export const PlaybackOptions = ({
   onSheetChange,
 }: PlaybackOptionsProps): ReactElement => {
   const { sleepTimer } = useAccount().playback;
-  const { colors } = useTheme();
-  const { content, progress } = CONTROL_COLORS[appearance];
   const changeSettings = useChangeSettings();
   const rate = useSettings(settings => settings.playbackRate);
   const isEpisode = usePlayback(state => state.item?.kind === 'episode');
@@ -54,24 +50,22 @@ export const PlaybackOptions = ({
 
   return (
     <View style={styles.row}>
-      <PressableArea
-        aria-label={`Speed, ${rate}×`}
+      <OptionButton
+        appearance={appearance}
+        icon={Gauge}
+        label={`Speed, ${rate}×`}
+        text={`${rate}×`}
+        isActive={rate !== 1}
         onPress={() => changeSheet('speed')}
-        style={styles.button}
-      >
-        <Gauge size={20} color={colors[content]} />
-        <PlayerLabel color={content}>{rate}×</PlayerLabel>
-      </PressableArea>
-      <PressableArea
-        aria-label={`Sleep timer, ${sleepLabel ?? 'off'}`}
+      />
+      <OptionButton
+        appearance={appearance}
+        icon={Moon}
+        label={`Sleep timer, ${sleepLabel ?? 'off'}`}
+        text={sleepLabel ?? 'Sleep'}
+        isActive={sleepLabel !== undefined}
         onPress={() => changeSheet('sleepTimer')}
-        style={styles.button}
-      >
-        <Moon size={20} color={colors[sleepLabel ? progress : content]} />
-        {(sleepLabel !== undefined || appearance === 'surface') && (
-          <PlayerLabel color={content}>{sleepLabel ?? 'Sleep timer'}</PlayerLabel>
-        )}
-      </PressableArea>
+      />
       {openSheet === 'speed' && (
         <ChoiceSheet
           isVisible
@@ -101,14 +95,5 @@ export const PlaybackOptions = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between' },
-  button: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: SPACING.sm,
-  },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
 });

@@ -51,7 +51,7 @@ export const VideoOverlay = ({ isFullscreen }: VideoOverlayProps): ReactElement 
           isFullscreen && [styles.fullscreenControls, { top, right, bottom, left }],
         ]}
       >
-        <View style={styles.row}>
+        <View style={[styles.row, styles.topRow]}>
           <PlayerLabel variant="cardTitle" color="onVideo" style={styles.title}>
             {isFullscreen && title}
           </PlayerLabel>
@@ -88,5 +88,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
+  topRow: { paddingRight: SPACING.md },
   title: { flex: 1 },
 }));

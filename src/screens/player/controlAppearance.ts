@@ -3,7 +3,10 @@ import type { ColorToken } from '../../theme/colors';
 /** Where a control is drawn: over the video, or on a card. */
 export type ControlAppearance = 'video' | 'surface';
 
-type ControlColors = Record<'content' | 'fill' | 'onFill' | 'progress' | 'track', ColorToken>;
+type ControlColors = Record<
+  'content' | 'fill' | 'onFill' | 'progress' | 'track' | 'chip',
+  ColorToken
+>;
 
 export const CONTROL_COLORS: Record<ControlAppearance, ControlColors> = {
   video: {
@@ -12,6 +15,7 @@ export const CONTROL_COLORS: Record<ControlAppearance, ControlColors> = {
     onFill: 'onBrand',
     progress: 'brand',
     track: 'videoTrack',
+    chip: 'onBrand',
   },
   surface: {
     content: 'textBody',
@@ -19,5 +23,6 @@ export const CONTROL_COLORS: Record<ControlAppearance, ControlColors> = {
     onFill: 'onFill',
     progress: 'primary',
     track: 'track',
+    chip: 'surfaceMuted',
   },
 };

@@ -26,6 +26,7 @@ export const FeaturedEpisode = ({ episode, now }: FeaturedEpisodeProps): ReactEl
   const { playback } = useAccount();
   const { isNew, detail } = useEpisodeStatus(episode, now);
   const isInPlayer = usePlayback(state => holdsItem(state, 'episode', episode.id));
+  const isOffline = usePlayback(state => state.status === 'offline');
   const failureMessage = usePlayback(getFailureMessage);
 
   return (
@@ -51,7 +52,7 @@ export const FeaturedEpisode = ({ episode, now }: FeaturedEpisodeProps): ReactEl
       )}
       {isInPlayer && failureMessage !== undefined && (
         <NoticeStrip
-          tone="warning"
+          tone={isOffline ? 'neutral' : 'warning'}
           message={failureMessage}
           actionLabel="Try again"
           onAction={playback.play}

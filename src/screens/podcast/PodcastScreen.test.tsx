@@ -41,3 +41,19 @@ test('the mini player closes playback', async () => {
   expect(services.player.source).toBeUndefined();
   expect(screen.queryByLabelText('Mini player')).toBeNull();
 });
+
+test('an empty feed says where episodes will appear', async () => {
+  await renderScreen('Podcast');
+  expect(screen.getByText('No episodes yet')).toBeOnTheScreen();
+});
+
+test('a feed that failed to load can be retried', async () => {
+  const services = createTestServices({ podcastEpisodes: [buildEpisode(1)] });
+  services.content.fetchPodcastEpisodes.mockRejectedValue(new Error('Unavailable'));
+  await renderScreen('Podcast', { services });
+  await advanceTime(10_000);
+  services.content.fetchPodcastEpisodes.mockResolvedValue([buildEpisode(1)]);
+  await pressButton('Try again');
+  await advanceTime(100);
+  expect(screen.getByRole('heading', { name: 'Episode title 1' })).toBeOnTheScreen();
+});

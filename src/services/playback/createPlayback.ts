@@ -12,7 +12,7 @@ import { createPlayerController } from './createPlayerController';
 import { createSleepTimer, type SleepTimer } from './createSleepTimer';
 import { createSourceLoader } from './createSourceLoader';
 import type { PlaybackItem, PlaybackState } from './playbackState';
-import { EMPTY_PLAYBACK_STATE, holdsItem } from './playbackState';
+import { EMPTY_PLAYBACK_STATE, holdsItem, isFailureStatus } from './playbackState';
 import { type RecorderDependencies, recordPlayback } from './recordPlayback';
 
 interface PlaybackDependencies extends RecorderDependencies {
@@ -106,6 +106,7 @@ export const createPlayback = (
     if (holdsLesson(lessonId)) {
       if (startSec === undefined) reopenPausedItem();
       else controller.moveTo(startSec);
+      if (isFailureStatus(store.getState().status)) loader.load();
     } else if (shouldPlay || !store.getState().isPlaying) {
       controller.open(item, startSec ?? getResumeSec(item));
     }

@@ -109,6 +109,7 @@ export const createPlayerController = (
     if (isLoaded()) {
       markPlaying();
       player.play();
+      void loader.preferLocalFile();
       return;
     }
     setState({ isPlaying: true, hasStarted: true });

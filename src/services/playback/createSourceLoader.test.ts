@@ -41,6 +41,14 @@ describe('a downloaded lesson', () => {
     expect(player).toMatchObject({ loadedUrls: [LOCAL_URL], isPlaying: true });
   });
 
+  test('switches to its file on play when the download finished after it opened', async () => {
+    downloads.resolveLocalUrl.mockResolvedValueOnce(undefined);
+    await fixture.openLesson('lesson-1', { startSec: 100 });
+    playback.play();
+    await flushPromises();
+    expect(player).toMatchObject({ source: { url: LOCAL_URL }, positionSec: 100, isPlaying: true });
+  });
+
   test('streams when its file cannot be resolved', async () => {
     downloads.resolveLocalUrl.mockRejectedValue(new Error('I/O error'));
     await fixture.playFrom(100);
@@ -135,6 +143,14 @@ describe('a stream', () => {
     await fixture.playFrom(100);
     expect(player.loadedUrls).toHaveLength(2);
     expect(fixture.getState()).toMatchObject({ status: 'failed', isPlaying: false });
+  });
+
+  test('that failed loads again when its lesson is reopened', async () => {
+    player.failingUrls.add(STREAM_URL);
+    await fixture.playFrom(100);
+    player.failingUrls.clear();
+    await fixture.openLesson();
+    expect(fixture.getState()).toMatchObject({ status: 'ready', positionSec: 100 });
   });
 
   test('that played between two failures reloads again', async () => {

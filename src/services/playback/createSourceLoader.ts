@@ -16,6 +16,8 @@ export interface SourceLoader {
   getSourceKind(): 'local' | 'stream' | undefined;
   /** `ignoresConnectivity` attempts the stream even when the OS reports no connection. */
   load(options?: { ignoresConnectivity: boolean }): void;
+  /** Replaces the stream when the lesson was downloaded after it loaded. */
+  preferLocalFile(): Promise<void>;
   handleFailure(): void;
   /** The source has proved to work, so a later failure gets a reload again. */
   resetReloadCount(): void;
@@ -85,6 +87,13 @@ export const createSourceLoader = (
     void loadSource(options?.ignoresConnectivity);
   };
 
+  const preferLocalFile = async (): Promise<void> => {
+    const { item } = store.getState();
+    if (!item || sourceKind !== 'stream') return;
+    const currentLoadId = loadId;
+    if ((await findLocalUrl(item)) && currentLoadId === loadId) await loadSource();
+  };
+
   const handleFailure = (): void => {
     const { item, status, isPlaying } = store.getState();
     if (!item) return;
@@ -123,6 +132,7 @@ export const createSourceLoader = (
     watchdog,
     load,
     unload,
+    preferLocalFile,
     handleFailure,
     getSourceKind: () => sourceKind,
     resetReloadCount: () => {
