@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import type { ConnectionType } from '../types/device';
+import { sumBy } from '../utils/sumBy';
 
 const byteCountSchema = z.number().int().nonnegative();
 
@@ -47,9 +48,6 @@ export const getWaitReason = (
   }
   return connectionType === 'cellular' ? 'cellular' : 'unknownConnection';
 };
-
-export const sumBy = <Item>(items: Item[], getValue: (item: Item) => number): number =>
-  items.reduce((sum, item) => sum + getValue(item), 0);
 
 /** `downloads` has one entry per lesson, undefined for a lesson without a download. */
 export const summarizeDownloads = (downloads: (Download | undefined)[]): DownloadSummary => {

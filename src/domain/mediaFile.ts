@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { sumBy } from '../utils/sumBy';
 import type { Attachment } from './contentDocuments';
 import type { Lesson } from './course';
 import { getFileExtension, sanitizeFileName } from './fileNames';
@@ -16,8 +17,11 @@ const mediaSourceSchema = z.object({
 });
 
 export const mediaFileSchema = mediaSourceSchema.extend({
-  /** `unavailable` is an image that the server refuses, and that the online text lacks too. */
-  state: z.enum(['partial', 'complete', 'unavailable']),
+  /**
+   * `damaged` is a verified video that the player failed on. `unavailable` is an image that the
+   * server refuses, and that the online text lacks too.
+   */
+  state: z.enum(['partial', 'complete', 'damaged', 'unavailable']),
   sizeBytes: z.number().optional(),
   version: z.string().optional(),
   /** What iOS produced when the transfer was paused. */
@@ -82,6 +86,9 @@ export const listMediaSources = (
   ];
   return [...new Map(sources.map(source => [source.path, source])).values()];
 };
+
+export const sumFileSizes = (files: MediaFile[]): number =>
+  sumBy(files, file => file.sizeBytes ?? 0);
 
 /** An MP4 file starts with a box of type `ftyp`, after the box's four-byte length. */
 export const hasMp4Header = (firstBytes: Uint8Array): boolean =>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Typography } from '../../components/Typography';
 import type { DownloadSummary } from '../../domain/download';
-import { useLessonLocation } from '../../hooks/useCourses';
+import { useCourses } from '../../hooks/useCourses';
 import { useDownloadSummary } from '../../hooks/useDownloadSummary';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import { TONES } from '../../theme/tones';
@@ -27,11 +27,14 @@ const getActionText = (summary: DownloadSummary, lessonCount: number): string =>
 };
 
 export const ModuleDownloadAction = ({
+  moduleId,
   lessonIds,
 }: ModuleDownloadActionProps): ReactElement | null => {
-  const module = useLessonLocation(lessonIds[0])?.module;
+  const module = useCourses()
+    .items?.flatMap(course => course.modules)
+    .find(({ id }) => id === moduleId);
   const summary = useDownloadSummary(lessonIds);
-  if (!module) return null;
+  if (!module || lessonIds.length === 0) return null;
 
   return (
     <DownloadControl

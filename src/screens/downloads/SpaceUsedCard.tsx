@@ -10,13 +10,13 @@ import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { Typography } from '../../components/Typography';
 import type { Download } from '../../domain/download';
-import { sumBy } from '../../domain/download';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/spacing';
 import { formatBytes } from '../../utils/formatBytes';
 import { formatCount } from '../../utils/formatText';
+import { sumBy } from '../../utils/sumBy';
 
 interface SpaceUsedCardProps {
   /** Keyed by lesson id. */

@@ -160,17 +160,26 @@ describe('a damaged video', () => {
     expect(mediaFiles.server.sentByteCount).toBe(VIDEO_BYTES);
   });
 
-  test('that the player reports is withheld at once and waits for a retry', async () => {
+  test('that the player reports is withheld and waits for a retry', async () => {
     account.downloads.reportBrokenFile('lesson-1');
+    await finishDownloads();
 
     expect(await account.downloads.resolveLocalUrl('lesson-1')).toBeUndefined();
-    await finishDownloads();
     expect(getDownload(account)).toMatchObject({ state: 'failed', failure: 'damaged' });
+  });
+
+  test('that the player reports is still offered offline', async () => {
+    account.downloads.reportBrokenFile('lesson-1');
+
+    await changeConnection(account, 'none');
+
+    expect(await account.downloads.resolveLocalUrl('lesson-1')).toMatch(/^file:/);
   });
 
   test('that the player reports is replaced by a retry', async () => {
     await mediaFiles.damageVideos('scramble');
     account.downloads.reportBrokenFile('lesson-1');
+    await flushPromises();
 
     await downloadLessons(account);
 

@@ -1,10 +1,11 @@
 import type { Download } from '../../domain/download';
-import { downloadSchema, isPending, sumBy } from '../../domain/download';
+import { downloadSchema, isPending } from '../../domain/download';
 import { buildImageSource, getLessonDirectory } from '../../domain/mediaFile';
 import type { RecordStore } from '../../store/createRecordStore';
 import { createRecordStore } from '../../store/createRecordStore';
 import { logWarning } from '../../utils/logWarning';
 import { runDetached } from '../../utils/runDetached';
+import { sumBy } from '../../utils/sumBy';
 import type { AccountContext } from '../account/createAccountContext';
 import type { Catalog } from '../catalog/createCatalog';
 import type { AttachmentOpener } from './createAttachmentOpener';
@@ -69,7 +70,8 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
       if (previous && previous.state !== 'failed') return previous;
       queueIndex += 1;
       const bytesTotal = previous?.bytesTotal || (fetchedSizes.get(lessonId) ?? 0);
-      return { state: 'queued', queueIndex, bytesDone: previous?.bytesDone ?? 0, bytesTotal };
+      const bytesDone = previous && previous.failure !== 'damaged' ? previous.bytesDone : 0;
+      return { state: 'queued', queueIndex, bytesDone, bytesTotal };
     });
   };
 
@@ -110,7 +112,7 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
   const resolveLocalUrl = async (lessonId: string): Promise<string | undefined> => {
     await records.load();
     const download = records.get(lessonId);
-    if (!download || download.failure === 'damaged') return undefined;
+    if (!download) return undefined;
     const url = await mediaStore.resolveUrl(lessonId);
     const isVideoLost = !url && download.state === 'done';
     if (isVideoLost && catalog.findLesson(lessonId)?.lesson.videoUrl) await requeueIfDone(lessonId);
@@ -119,12 +121,12 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
 
   /** Not downloaded again automatically: a file that this phone cannot decode would loop. */
   const markVideoDamaged = async (lessonId: string): Promise<void> => {
-    const download = records.get(lessonId);
-    if (!download) return;
-    const damaged: Download = { ...download, state: 'failed', failure: 'damaged' };
-    runDetached('Saving a download', records.save(lessonId, damaged));
-    const bytesDone = await mediaStore.deleteVideo(lessonId);
-    await changeRecords([lessonId], current => current && { ...current, bytesDone });
+    if (!(await mediaStore.markVideoDamaged(lessonId))) return;
+    await changeRecords(
+      [lessonId],
+      download =>
+        download && { ...download, state: 'failed', failure: 'damaged', waitReason: undefined }
+    );
   };
 
   lifecycle.onStart(() => runDetached('Restoring downloads', restoreQueue()));
@@ -143,7 +145,8 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
     subscribeToProgress: runner.subscribeToProgress,
     countDownloads: async () => (await loadLessonIds()).length,
     resolveLocalUrl: lessonId => resolveLocalUrl(lessonId).catch(ignoreReadFailure),
-    reportBrokenFile: lessonId => runDetached('Deleting a video', markVideoDamaged(lessonId)),
+    reportBrokenFile: lessonId =>
+      runDetached('Marking a video as damaged', markVideoDamaged(lessonId)),
 
     resolveImageUrl: (lessonId, imageUrl) =>
       mediaStore

@@ -1,13 +1,12 @@
 import { z } from 'zod/v3';
-import { sumBy } from '../../domain/download';
 import { listImageUrls } from '../../domain/lessonMarkdown';
 import type { MediaFile, MediaSource } from '../../domain/mediaFile';
 import {
   buildVideoSource,
-  getFileDirectory,
   getLessonDirectory,
   listMediaSources,
   mediaFileSchema,
+  sumFileSizes,
 } from '../../domain/mediaFile';
 import { createRecordStore } from '../../store/createRecordStore';
 import type { MediaStore } from '../../types/mediaStore';
@@ -27,12 +26,10 @@ export interface LessonMediaStore extends MediaStore {
   fetchSize(lessonId: string): Promise<number>;
   /** False when the lesson's files changed after its download began. */
   isCurrent(lessonId: string): Promise<boolean>;
-  /** Deletes the video alone, and resolves to the number of bytes that remain. */
-  deleteVideo(lessonId: string): Promise<number>;
+  /** Makes the next `download` replace the video. False when no complete video is stored. */
+  markVideoDamaged(lessonId: string): Promise<boolean>;
   listLessonIds(): Promise<string[]>;
 }
-
-const sumSizes = (manifest: MediaFile[]): number => sumBy(manifest, file => file.sizeBytes ?? 0);
 
 export const createMediaStore = (
   { uid, services, storage, lifecycle }: AccountContext,
@@ -73,8 +70,10 @@ export const createMediaStore = (
 
   const resolveFileUrl: LessonMediaStore['resolveFileUrl'] = async (lessonId, { path }) => {
     const file = (await loadManifest(lessonId)).find(candidate => candidate.path === path);
-    const isIntact = file?.state === 'complete' && (await verifyLocalFile(files, file));
-    return isIntact ? files.getUrl(path) : undefined;
+    // The player's failure may have been temporary, and offline there is no other source.
+    const isOffline = lifecycle.connectivity.getState().connectionType === 'none';
+    const isUsable = file?.state === 'complete' || (file?.state === 'damaged' && isOffline);
+    return isUsable && (await verifyLocalFile(files, file)) ? files.getUrl(path) : undefined;
   };
 
   lifecycle.onDispose(() => cancellations.forEach(cancellation => cancellation.request('pause')));
@@ -116,19 +115,24 @@ export const createMediaStore = (
       });
     },
 
-    deleteVideo: lessonId => {
+    markVideoDamaged: lessonId => {
       cancellations.get(lessonId)?.request('pause');
       return runExclusively(lessonId, async () => {
         const manifest = await loadManifest(lessonId);
-        const video = manifest.find(file => file.kind === 'video');
-        if (video) await files.deleteDirectory(getFileDirectory(video));
-        return sumSizes(manifest.filter(file => file !== video && file.state === 'complete'));
+        const video = manifest.find(file => file.kind === 'video' && file.state === 'complete');
+        if (!video) return false;
+        saveManifest(
+          lessonId,
+          manifest.map(file => (file === video ? { ...file, state: 'damaged' } : file))
+        );
+        return true;
       });
     },
 
     fetchSize: async lessonId => {
       const sources = await loadSources(lessonId);
-      return sumSizes(await Promise.all(sources.map(source => inspectRemoteFile(files, source))));
+      const manifest = await Promise.all(sources.map(source => inspectRemoteFile(files, source)));
+      return sumFileSizes(manifest);
     },
 
     isCurrent: async lessonId => {

@@ -1,7 +1,7 @@
-import { sumBy } from '../../domain/download';
 import type { MediaFile, MediaSource } from '../../domain/mediaFile';
-import { getFileDirectory } from '../../domain/mediaFile';
+import { getFileDirectory, sumFileSizes } from '../../domain/mediaFile';
 import type { DownloadProgress, MediaFiles } from '../../types/mediaStore';
+import { sumBy } from '../../utils/sumBy';
 import type { Cancellation } from './createCancellation';
 import { countReceivedBytes, inspectRemoteFile, verifyLocalFile } from './inspectMedia';
 import { assertSpaceFor, transferFile } from './transferFile';
@@ -49,7 +49,7 @@ export const downloadFiles = async (files: MediaFiles, job: DownloadJob): Promis
 
   const receivedBytes = await Promise.all(manifest.map(file => countReceivedBytes(files, file)));
   const getProgress = (): DownloadProgress => {
-    const bytesTotal = sumBy(manifest, file => file.sizeBytes ?? 0);
+    const bytesTotal = sumFileSizes(manifest);
     return { bytesDone: Math.min(sumBy(receivedBytes, Number), bytesTotal), bytesTotal };
   };
   const initialProgress = getProgress();

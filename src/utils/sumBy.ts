@@ -1,0 +1,2 @@
+export const sumBy = <Item>(items: Item[], getValue: (item: Item) => number): number =>
+  items.reduce((sum, item) => sum + getValue(item), 0);
