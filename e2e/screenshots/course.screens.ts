@@ -21,6 +21,12 @@ const createStudent = async () => {
   return student;
 };
 
+const waitForSealToast = async page => {
+  const toast = page.getByText('from earlier study');
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
+};
+
 const removeStoredTexts = (page, uid) =>
   page.evaluate(async prefix => {
     const keys = await waymarkDevice.storage.getAllKeys();
@@ -31,6 +37,7 @@ test('a course in progress', async ({ page, launchApp, capture }) => {
   const student = await createStudent();
   await launchApp(student);
   await expect(page.getByText('10 min left')).toBeVisible();
+  await waitForSealToast(page);
   await capture('continue-in-progress');
   await openTab(page, 'Course');
   await capture('course', FULL_HEIGHT);
@@ -103,6 +110,7 @@ test('a completed course', async ({ page, launchApp, capture }) => {
   }
   await launchApp(participant);
   await expect(page.getByText('Every lesson completed')).toBeVisible();
+  await waitForSealToast(page);
   await capture('continue-all-done');
   await openTab(page, 'Course');
   await capture('course-completed');

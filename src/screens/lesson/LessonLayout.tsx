@@ -5,7 +5,6 @@ import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { LessonLocation } from '../../domain/course';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { AttachmentList } from './AttachmentList';
@@ -30,16 +29,17 @@ export const LessonLayout = ({
 }: LessonLayoutProps): ReactElement => {
   const lessonId = location.lesson.id;
   const scrollRef = useRef<ScrollView>(null);
-  const isKeyboardVisible = useIsKeyboardVisible();
   const isMotionReduced = useReducedMotion();
   // Read once: fullscreen rotates the window, and moving the player would remount it.
   const [isPlayerPinned] = useState(
     () => Dimensions.get('window').height >= MIN_PINNED_PLAYER_WINDOW_HEIGHT
   );
   // The frame is drawn first; the sections follow in an interruptible render.
-  const areSectionsReady = useDeferredValue(lessonId, '') === lessonId;
+  const sectionLocation = useDeferredValue<LessonLocation | null>(location, null);
 
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [lessonId]);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [lessonId]);
 
   const header = (
     <>
@@ -53,7 +53,7 @@ export const LessonLayout = ({
           />
         }
       />
-      {isPlayerPinned && <View style={isKeyboardVisible && styles.collapsed}>{player}</View>}
+      {isPlayerPinned && player}
     </>
   );
 
@@ -66,13 +66,14 @@ export const LessonLayout = ({
       scrollRef={scrollRef}
     >
       {!isPlayerPinned && player}
-      <View key={lessonId} style={styles.sections}>
+      <View style={styles.sections}>
         <LessonTitleBlock location={location} />
-        {areSectionsReady && (
+        {sectionLocation && (
           <>
-            <AttachmentList lessonId={lessonId} />
-            <LessonBody location={location} />
-            <LessonNotes lessonId={lessonId} />
+            <AttachmentList lessonId={sectionLocation.lesson.id} />
+            <LessonBody key={sectionLocation.lesson.id} location={sectionLocation} />
+            {/* No key: a note being written stays open when autoplay changes the lesson. */}
+            <LessonNotes lessonId={sectionLocation.lesson.id} />
           </>
         )}
       </View>
@@ -81,6 +82,5 @@ export const LessonLayout = ({
 };
 
 const styles = StyleSheet.create({
-  collapsed: { height: 0, overflow: 'hidden' },
   sections: { gap: SPACING.xl, padding: GUTTER, paddingBottom: SPACING.xxl },
 });

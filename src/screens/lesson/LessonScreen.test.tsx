@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 import { buildLessonDocument } from '../../../test/builders';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
 
@@ -32,13 +31,16 @@ test('"Next lesson" crosses into the next module', async () => {
   expect(screen.getByText('Text of lesson 3.')).toBeVisible();
 });
 
-test('keeps the footer while the keyboard is open', async () => {
-  await renderLesson();
-  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
+test('keeps a note open when autoplay starts the next lesson', async () => {
+  await renderLesson({ params: { lessonId: 'lesson-1', startSec: 890, shouldPlay: true } });
+  await pressButton('Add note');
+  fireEvent.changeText(screen.getByDisplayValue(''), 'Half a thought');
 
-  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  await advanceTime(15_000);
+  await advanceTime(100);
 
-  expect(screen.getByRole('button', { name: 'Mark complete' })).toBeVisible();
+  expect(screen.getByText('Lesson title 2', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
 test('says when the lesson is gone', async () => {
