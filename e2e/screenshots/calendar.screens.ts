@@ -72,10 +72,7 @@ test('event', async ({ page, capture, launchApp }) => {
   await launchApp(participant);
   await tapButton(page, /Ethics clinic/);
   await capture('event-long-title', FULL_HEIGHT);
-  const popup = page.waitForEvent('popup');
-  await page.context().route(event.meetingUrl, route => route.fulfill({ body: 'Meeting' }));
-  await tapButton(page, 'Join');
-  await (await popup).close();
+  await page.getByRole('button', { name: 'Join' }).click({ trial: true });
 
   await tapButton(page, 'Allow notifications');
   await tapButton(page, 'Add to phone calendar');

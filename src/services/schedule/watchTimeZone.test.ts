@@ -1,0 +1,47 @@
+import { simulateForeground } from '../../../test/calendarBuilders';
+import { openTestAccount } from '../../../test/openTestAccount';
+import { buildLiveSession } from '../../../test/sessionBuilders';
+
+const simulateTravel = services => {
+  services.localization.timeZone = 'America/New_York';
+  simulateForeground(services);
+};
+
+test('does not reload while the zone is unchanged', async () => {
+  const { services } = await openTestAccount();
+
+  simulateForeground(services);
+
+  expect(services.reloadApp).not.toHaveBeenCalled();
+});
+
+test('reloads once per change', async () => {
+  const { services } = await openTestAccount();
+
+  simulateTravel(services);
+  simulateForeground(services);
+
+  expect(services.reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('waits until a live session has ended', async () => {
+  const { services, stores } = await openTestAccount();
+  await stores.liveSession.set(buildLiveSession());
+  simulateTravel(services);
+  expect(services.reloadApp).not.toHaveBeenCalled();
+
+  await stores.liveSession.set(null);
+  simulateForeground(services);
+
+  expect(services.reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('does not reload while a change is only in memory', async () => {
+  const { services, schedule } = await openTestAccount();
+  services.storage.faults.isDiskFull = true;
+  await expect(schedule.setReminder('event-1', 'dayBefore', false)).rejects.toThrow();
+
+  simulateTravel(services);
+
+  expect(services.reloadApp).not.toHaveBeenCalled();
+});
