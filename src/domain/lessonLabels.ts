@@ -11,6 +11,14 @@ export const formatLessonLength = ({ videoUrl, durationSec }: Lesson): string =>
   return durationSec > 0 ? formatVideoLength(durationSec) : 'Video';
 };
 
-/** `Module 2 · Lesson 3`, counted in display order. */
-export const formatLessonNumber = ({ course, module, lesson }: LessonLocation): string =>
-  `Module ${course.modules.indexOf(module) + 1} · Lesson ${module.lessons.indexOf(lesson) + 1}`;
+/** Joins the non-empty `details` with dots, so that a line breaks only between two of them. */
+export const joinDetails = (details: (string | false | undefined)[]): string =>
+  details.flatMap(detail => (detail ? detail.replaceAll(' ', '\u00a0') : [])).join('\u00a0· ');
+
+/** `Module 2 · Lesson 3 · 15 min`, counted in display order. */
+export const formatLessonDetails = ({ course, module, lesson }: LessonLocation): string =>
+  joinDetails([
+    `Module ${course.modules.indexOf(module) + 1}`,
+    `Lesson ${module.lessons.indexOf(lesson) + 1}`,
+    formatLessonLength(lesson),
+  ]);

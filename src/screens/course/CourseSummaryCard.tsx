@@ -12,7 +12,7 @@ import { Typography } from '../../components/Typography';
 import type { Course, Lesson } from '../../domain/course';
 import { listLessons } from '../../domain/course';
 import { sumDurationSec } from '../../domain/courseProgress';
-import { formatVideoLength } from '../../domain/lessonLabels';
+import { formatVideoLength, joinDetails } from '../../domain/lessonLabels';
 import { useCompletedLessonCount, useLessonStatus } from '../../hooks/useLessonProgress';
 import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
@@ -67,8 +67,10 @@ export const CourseSummaryCard = memo(function CourseSummaryCard({
                 {completedCount} of {formatCount(lessons.length, 'lesson')} completed
               </Typography>
               <Typography variant="secondary" color="textMuted">
-                {formatCount(moduleCount, 'module')}
-                {durationSec > 0 && ` · ${formatVideoLength(durationSec)} of video`}
+                {joinDetails([
+                  formatCount(moduleCount, 'module'),
+                  durationSec > 0 && formatVideoLength(durationSec),
+                ])}
               </Typography>
             </View>
           </View>

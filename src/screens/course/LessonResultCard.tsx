@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { HighlightedText } from '../../components/HighlightedText';
 import { IconTile } from '../../components/IconTile';
 import { Typography } from '../../components/Typography';
-import { formatLessonLength, formatLessonNumber } from '../../domain/lessonLabels';
+import { formatLessonDetails } from '../../domain/lessonLabels';
 import type { LessonSearchEntry } from '../../domain/lessonSearch';
 import { buildSnippet, findMatchRanges } from '../../domain/textSearch';
 import { useLessonLocation } from '../../hooks/useCourses';
@@ -51,7 +51,7 @@ export const LessonResultCard = memo(function LessonResultCard({
         ) : null}
         <Typography variant="caption">
           {isCourseShown && `${location.course.title} · `}
-          {formatLessonNumber(location)} · {formatLessonLength(lesson)}
+          {formatLessonDetails(location)}
         </Typography>
       </View>
     </Card>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PressableArea } from '../../components/PressableArea';
 import { Typography } from '../../components/Typography';
 import type { Lesson } from '../../domain/course';
-import { formatLessonLength } from '../../domain/lessonLabels';
+import { formatLessonLength, joinDetails } from '../../domain/lessonLabels';
 import { useLessonStatus } from '../../hooks/useLessonProgress';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
@@ -51,7 +51,7 @@ export const LessonRow = memo(function LessonRow({
             {lesson.title}
           </Typography>
           <Typography variant="caption" color={isCurrent ? 'primary' : 'textMuted'}>
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(details)}
           </Typography>
         </View>
       </PressableArea>

@@ -43,7 +43,7 @@ export const ModuleHeaderRow = memo(function ModuleHeaderRow({
   if (lessonCount === 0) {
     return (
       <Card style={styles.emptyCard}>
-        {titles}
+        <View style={styles.line}>{titles}</View>
         <Typography variant="secondary" color="textMuted">
           Lessons coming soon
         </Typography>
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   emptyCard: { marginTop: SPACING.md, gap: SPACING.xs },
   button: { flex: 1, gap: 6, paddingVertical: SPACING.md, paddingRight: SPACING.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  titles: { flex: 1, gap: 2 },
   bar: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GradientView } from '../../components/GradientView';
 import { PressableArea } from '../../components/PressableArea';
 import { Typography } from '../../components/Typography';
-import { formatLessonLength, formatLessonNumber } from '../../domain/lessonLabels';
+import { formatLessonDetails } from '../../domain/lessonLabels';
 import { useCourses, useLessonLocation } from '../../hooks/useCourses';
 import { useCurrentLesson, useLessonStatus } from '../../hooks/useLessonProgress';
 import { createStyles } from '../../theme/createStyles';
@@ -39,17 +39,24 @@ export const ContinueCard = (): ReactElement => {
       style={styles.card}
     >
       <GradientView style={styles.content}>
-        <View style={styles.topLine}>
-          <View style={styles.texts}>
-            <Typography variant="overline" color="onFill">
-              {isInProgress ? 'Continue learning' : startHeading}
-            </Typography>
-            <Typography variant="title" color="onFill" numberOfLines={4}>
-              {lesson.title}
-            </Typography>
-            <Typography variant="secondary" weight="medium" color="onFill" numberOfLines={2}>
+        <Typography variant="overline" color="onFill">
+          {isInProgress ? 'Continue learning' : startHeading}
+        </Typography>
+        <Typography variant="title" color="onFill">
+          {lesson.title}
+        </Typography>
+        <View style={styles.bottomLine}>
+          <View style={styles.details}>
+            <Typography variant="secondary" weight="medium" color="onFill">
               {courses.length > 1 ? `${course.title} · ${module.title}` : module.title}
             </Typography>
+            {isInProgress && lesson.durationSec > 0 ? (
+              <LessonTimeLeft lesson={lesson} />
+            ) : (
+              <Typography variant="caption" weight="semibold" color="onFill">
+                {formatLessonDetails(location)}
+              </Typography>
+            )}
           </View>
           <View style={styles.playButton}>
             {lesson.videoUrl ? (
@@ -64,13 +71,6 @@ export const ContinueCard = (): ReactElement => {
             )}
           </View>
         </View>
-        {isInProgress && lesson.durationSec > 0 ? (
-          <LessonTimeLeft lesson={lesson} />
-        ) : (
-          <Typography variant="caption" weight="semibold" color="onFill">
-            {formatLessonNumber(location)} · {formatLessonLength(lesson)}
-          </Typography>
-        )}
       </GradientView>
     </PressableArea>
   );
@@ -82,9 +82,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.group,
     boxShadow: SHADOWS.raised,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADII.group },
-  topLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1, gap: SPACING.xs },
+  content: { gap: SPACING.xs, padding: SPACING.xl, borderRadius: RADII.group },
+  bottomLine: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
+  details: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: SPACING.md },
   playButton: {
     width: 56,
     height: 56,

@@ -1,11 +1,12 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
-import { Dimensions, type ScrollView, StyleSheet, View } from 'react-native';
+import { Dimensions, type ScrollView, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { LessonLocation } from '../../domain/course';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { createStyles } from '../../theme/createStyles';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { AttachmentList } from './AttachmentList';
 import { LessonBody } from './LessonBody';
@@ -28,6 +29,7 @@ export const LessonLayout = ({
   onLessonChange,
 }: LessonLayoutProps): ReactElement => {
   const lessonId = location.lesson.id;
+  const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   // Read once: fullscreen rotates the window, and moving the player would remount it.
@@ -53,7 +55,7 @@ export const LessonLayout = ({
           />
         }
       />
-      {isPlayerPinned && player}
+      {isPlayerPinned && player ? player : <View style={styles.divider} />}
     </>
   );
 
@@ -81,6 +83,7 @@ export const LessonLayout = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
   sections: { gap: SPACING.xl, padding: GUTTER, paddingBottom: SPACING.xxl },
-});
+}));

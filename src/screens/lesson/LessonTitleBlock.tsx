@@ -4,7 +4,7 @@ import { GradientView } from '../../components/GradientView';
 import { RidgeArtwork } from '../../components/RidgeArtwork';
 import { Typography } from '../../components/Typography';
 import type { LessonLocation } from '../../domain/course';
-import { formatLessonLength, formatLessonNumber } from '../../domain/lessonLabels';
+import { formatLessonDetails } from '../../domain/lessonLabels';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
 import { DownloadPill } from './DownloadPill';
@@ -24,7 +24,7 @@ export const LessonTitleBlock = ({ location }: LessonTitleBlockProps): ReactElem
         </GradientView>
       )}
       <Typography variant="caption" weight="semibold" color="primary">
-        {formatLessonNumber(location)} · {formatLessonLength(lesson)}
+        {formatLessonDetails(location)}
       </Typography>
       <Typography role="heading" variant="statistic">
         {lesson.title}
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
   block: { gap: 6 },
   artwork: {
     aspectRatio: 3,
-    marginTop: -SPACING.md,
     marginBottom: SPACING.md,
     borderRadius: RADII.group,
     overflow: 'hidden',
