@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { openTab, setOffline, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
+import { readLocalRecords } from './support/localRecords';
 import { createParticipant, readServerProgress, writeServerProgress } from './support/participants';
 import { createCourseParticipant, PASTED_MARKDOWN } from './support/testCourses';
 
@@ -30,7 +31,11 @@ test('the continue card follows a lesson started on the website', async ({ page 
 });
 
 test('search opens a lesson by its text after an offline launch', async ({ page }) => {
-  await signIn(page, await createParticipant());
+  const participant = await createParticipant();
+  await signIn(page, participant);
+  await expect
+    .poll(() => readLocalRecords(page, participant.uid, 'cacheIndexes'))
+    .toHaveProperty('courses');
   await setOffline(page, true);
   await page.reload();
   await openTab(page, 'Course');
