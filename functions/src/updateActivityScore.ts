@@ -5,7 +5,7 @@ import { addProgressWrite, calculateActivityScore } from '../../src/domain/activ
 import { documentIdSchema, timeZoneSchema } from '../../src/domain/serverSchemas';
 import { readRunIdsByCourseId } from './access';
 
-interface ProgressEvent {
+export interface ProgressEvent {
   uid: string;
   lessonId: string;
   /** The progress document after the write; undefined when it was deleted. */
