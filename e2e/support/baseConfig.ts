@@ -20,11 +20,17 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Warsaw',
     locale: 'en-GB',
+    // Chromium asks for this when a page loaded offline later contacts the emulators.
+    permissions: ['local-network-access'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--autoplay-policy=no-user-gesture-required', '--disable-quic'],
+      args: [
+        '--autoplay-policy=no-user-gesture-required',
+        // No test reaches beyond this machine.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+      ],
     },
   },
   webServer: [
