@@ -20,7 +20,12 @@ export const NotificationRouter = (): null => {
         case 'Prompt':
           return navigation.navigate('Prompt', { promptId: target.promptId });
         case 'WeeklyReview':
-          return navigation.navigate('WeeklyReview', { weekStart: target.weekStart });
+          // Of two open forms of one review, the lower would save stale text.
+          return navigation.navigate(
+            'WeeklyReview',
+            { weekStart: target.weekStart },
+            { pop: true }
+          );
       }
     };
 
