@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab, setOffline, tapButton } from '../support/appActions';
+import { openTab, setOffline, submitSignIn, tapButton } from '../support/appActions';
 import { expandModule, openLesson } from '../support/courseActions';
 import {
   finishDownload,
@@ -8,6 +8,7 @@ import {
   setMediaFaults,
   startDownload,
 } from '../support/downloadActions';
+import { writeLocalRecords, writeLocalSettings } from '../support/localRecords';
 import { createParticipant, writeServerProgress } from '../support/participants';
 import { test } from './fixtures';
 
@@ -86,4 +87,23 @@ test('downloads screen', async ({ page, capture, launchApp }) => {
   await capture('downloads-done');
   await tapButton(page, /^Remove completed lessons/);
   await capture('downloads-delete');
+});
+
+test('downloads that load slowly and then fail', async ({ page, capture, fontScale }) => {
+  const { uid, email } = await createParticipant();
+  await writeLocalSettings(page, uid, { fontScale });
+  await writeLocalRecords(page, uid, 'downloads', { 'mastery-m1-l1': {} });
+  await page.evaluate(() => {
+    const { multiGet } = waymarkDevice.storage;
+    const failure = new Promise((_resolve, reject) => (globalThis.failRead = reject));
+    waymarkDevice.storage.multiGet = keys =>
+      keys[0].includes('/downloads/') ? failure : multiGet(keys);
+  });
+  await submitSignIn(page, email);
+  await openTab(page, 'Course');
+  await tapButton(page, 'Downloads');
+  await capture('downloads-loading');
+  await page.evaluate(() => globalThis.failRead(new Error('disk I/O error')));
+  await expectText(page, 'Can’t read your downloads');
+  await capture('downloads-error');
 });

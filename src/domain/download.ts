@@ -24,7 +24,10 @@ export type WaitReason = NonNullable<Download['waitReason']>;
 export type DownloadFailure = NonNullable<Download['failure']>;
 
 /** The combined state of one or more lessons. `none` means that some have no download. */
-export interface DownloadSummary extends Pick<Download, 'waitReason' | 'failure' | 'bytesTotal'> {
+export interface DownloadSummary extends Pick<
+  Download,
+  'waitReason' | 'failure' | 'bytesDone' | 'bytesTotal'
+> {
   state: DownloadState | 'none';
   doneCount: number;
   /** The lessons without a download. */
@@ -62,6 +65,7 @@ export const summarizeDownloads = (downloads: (Download | undefined)[]): Downloa
     state: missingCount > 0 ? 'none' : (leading?.state ?? 'done'),
     waitReason: leading?.waitReason,
     failure: leading?.failure,
+    bytesDone: sumBy(existing, download => download.bytesDone),
     bytesTotal: sumBy(existing, download => download.bytesTotal),
     doneCount,
     missingCount,

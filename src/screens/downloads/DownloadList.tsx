@@ -1,19 +1,13 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useCallback, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SectionHeader } from '../../components/SectionHeader';
 import { listLessons } from '../../domain/course';
 import type { Download } from '../../domain/download';
-import { useAccount } from '../../hooks/useAccount';
 import { useCourses } from '../../hooks/useCourses';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { SPACING } from '../../theme/spacing';
-import { formatBytes } from '../../utils/formatBytes';
-import { formatCount } from '../../utils/formatText';
-import { sumBy } from '../../utils/sumBy';
+import { DeleteDownloadsDialog } from './DeleteDownloadsDialog';
 import { DownloadRow } from './DownloadRow';
-import { runDownloadAction } from './runDownloadAction';
 import { SpaceUsedCard } from './SpaceUsedCard';
 import { WaitNotice } from './WaitNotice';
 
@@ -25,7 +19,6 @@ interface DownloadListProps {
 /** Unfinished downloads in queue order, then the finished ones in course order. */
 export const DownloadList = ({ records }: DownloadListProps): ReactElement => {
   const padding = useScreenPadding();
-  const { downloads } = useAccount();
   const { items: courses = [] } = useCourses();
   const [idsToDelete, setIdsToDelete] = useState<string[]>();
   const askToDeleteLesson = useCallback((lessonId: string) => setIdsToDelete([lessonId]), []);
@@ -44,11 +37,6 @@ export const DownloadList = ({ records }: DownloadListProps): ReactElement => {
       data: [...new Set([...idsInCourseOrder, ...idsInQueueOrder])].filter(isDone),
     },
   ].flatMap(section => (section.data.length > 0 ? { ...section, key: section.title } : []));
-
-  const deleteDownloads = (lessonIds: string[]): void => {
-    setIdsToDelete(undefined);
-    runDownloadAction(downloads.remove(lessonIds));
-  };
 
   return (
     <>
@@ -81,17 +69,7 @@ export const DownloadList = ({ records }: DownloadListProps): ReactElement => {
         )}
       />
       {idsToDelete && (
-        <ConfirmDialog
-          isVisible
-          isDestructive
-          icon={Trash}
-          title={`Delete ${idsToDelete.length > 1 ? formatCount(idsToDelete.length, 'download') : 'this download'}?`}
-          message={`This frees ${formatBytes(sumBy(idsToDelete, id => records.get(id)?.bytesDone ?? 0))}. Your progress and notes stay, and you can still watch online.`}
-          confirmLabel="Delete"
-          cancelLabel="Keep"
-          onConfirm={() => deleteDownloads(idsToDelete)}
-          onCancel={() => setIdsToDelete(undefined)}
-        />
+        <DeleteDownloadsDialog lessonIds={idsToDelete} onClose={() => setIdsToDelete(undefined)} />
       )}
     </>
   );

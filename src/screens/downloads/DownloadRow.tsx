@@ -33,7 +33,7 @@ const DownloadRowContent = ({ lessonId, onDelete }: DownloadRowProps): ReactElem
   const lessonIds = [lessonId];
   const location = useLessonLocation(lessonId);
   const summary = useDownloadSummary(lessonIds);
-  const { state, bytesTotal } = summary;
+  const { state, bytesDone, bytesTotal } = summary;
   const { label, explanation, icon: Icon, tone } = describeDownload(summary);
   const { foreground } = TONES[tone];
   const title = location?.lesson.title ?? 'Lesson';
@@ -72,7 +72,7 @@ const DownloadRowContent = ({ lessonId, onDelete }: DownloadRowProps): ReactElem
           }
         />
       </View>
-      {isPending(summary) && state !== 'queued' && (
+      {(state === 'downloading' || (isPending(summary) && bytesDone > 0)) && (
         <DownloadBar lessonIds={lessonIds} state={state} />
       )}
       {state === 'failed' && (

@@ -16,7 +16,7 @@ import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/spacing';
 import { formatBytes } from '../../utils/formatBytes';
 import { formatCount } from '../../utils/formatText';
-import { sumBy } from '../../utils/sumBy';
+import { SpaceUsedText } from './SpaceUsedText';
 
 interface SpaceUsedCardProps {
   /** Keyed by lesson id. */
@@ -25,7 +25,7 @@ interface SpaceUsedCardProps {
 }
 
 export const SpaceUsedCard = ({ records, onRemoveCompleted }: SpaceUsedCardProps): ReactElement => {
-  const { services, stores } = useAccount();
+  const { downloads, services, stores } = useAccount();
   const wifiOnly = useSettings(settings => settings.wifiOnly);
   const changeSettings = useChangeSettings();
   const completedIds = useRecordStore(
@@ -37,15 +37,14 @@ export const SpaceUsedCard = ({ records, onRemoveCompleted }: SpaceUsedCardProps
     )
   );
   const availableBytes = services.mediaFiles.getAvailableBytes();
-  const formatSize = (lessonIds: string[]): string =>
-    formatBytes(sumBy(lessonIds, id => records.get(id)?.bytesDone ?? 0));
+  const completedSize = formatBytes(downloads.getBytesDone(completedIds));
 
   return (
     <ListGroup hasIcons={false}>
       <View style={styles.summary}>
         <IconTile icon={HardDrive} size={52} />
         <View style={styles.texts}>
-          <Typography variant="statistic">{formatSize([...records.keys()])} used</Typography>
+          <SpaceUsedText lessonIds={[...records.keys()]} />
           {availableBytes !== undefined && (
             <Typography variant="secondary" color="textMuted">
               {formatBytes(availableBytes)} free on this phone
@@ -68,7 +67,7 @@ export const SpaceUsedCard = ({ records, onRemoveCompleted }: SpaceUsedCardProps
       {completedIds.length > 0 && (
         <ListRow
           title="Remove completed lessons"
-          description={`${formatCount(completedIds.length, 'lesson')} · ${formatSize(completedIds)}`}
+          description={`${formatCount(completedIds.length, 'lesson')} · ${completedSize}`}
           icon={ListChecks}
           tone="neutral"
           onPress={() => onRemoveCompleted(completedIds)}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DownloadIcon from 'lucide-react-native/icons/download';
@@ -21,7 +21,7 @@ type Wording = Pick<DownloadDescription, 'label' | 'explanation'>;
 const WAITS: Record<WaitReason, Omit<DownloadDescription, 'tone'>> = {
   offline: {
     label: 'Waiting for network',
-    explanation: 'You’re offline. Downloading continues when you’re connected again.',
+    explanation: 'You’re offline. Downloads wait until you’re connected again.',
     icon: WifiOff,
   },
   cellular: {
@@ -78,7 +78,7 @@ const OTHER_STATES: Record<'none' | 'queued' | 'downloading' | 'done', DownloadD
   done: {
     label: 'Downloaded',
     explanation: 'Saved on this phone, ready to study offline.',
-    icon: CircleCheck,
+    icon: CircleArrowDown,
     tone: 'success',
   },
 };

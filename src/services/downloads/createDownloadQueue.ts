@@ -17,9 +17,7 @@ import { createMediaStore } from './createMediaStore';
 const MAX_CATALOG_AGE_MS = 60_000;
 
 export interface DownloadQueue
-  extends
-    AttachmentOpener,
-    Pick<DownloadRunner, 'isDownloading' | 'getPercentDone' | 'subscribeToProgress'> {
+  extends AttachmentOpener, Omit<DownloadRunner, 'schedule' | 'retryNow'> {
   /** Keyed by lesson id. Change it only through this interface. */
   records: RecordStore<Download>;
   /** The combined size of the lessons' downloads, from the media server. */
@@ -75,10 +73,11 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
     });
   };
 
-  const requeueIfDone = (lessonId: string): Promise<void> =>
-    changeRecords([lessonId], download =>
-      download?.state === 'done' ? { ...download, state: 'queued', bytesDone: 0 } : download
-    );
+  const requeueIfDone = async (lessonId: string): Promise<void> => {
+    const download = records.get(lessonId);
+    if (download?.state !== 'done') return;
+    await changeRecords([lessonId], () => ({ ...download, state: 'queued', bytesDone: 0 }));
+  };
 
   const remove: DownloadQueue['remove'] = async lessonIds => {
     await records.load();
@@ -111,11 +110,10 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
 
   const resolveLocalUrl = async (lessonId: string): Promise<string | undefined> => {
     await records.load();
-    const download = records.get(lessonId);
-    if (!download) return undefined;
+    if (!records.get(lessonId) || !catalog.findLesson(lessonId)?.lesson.videoUrl) return undefined;
+    const wasDone = records.get(lessonId)?.state === 'done';
     const url = await mediaStore.resolveUrl(lessonId);
-    const isVideoLost = !url && download.state === 'done';
-    if (isVideoLost && catalog.findLesson(lessonId)?.lesson.videoUrl) await requeueIfDone(lessonId);
+    if (wasDone && !url) await requeueIfDone(lessonId);
     return url;
   };
 
@@ -142,6 +140,7 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
     remove,
     isDownloading: runner.isDownloading,
     getPercentDone: runner.getPercentDone,
+    getBytesDone: runner.getBytesDone,
     subscribeToProgress: runner.subscribeToProgress,
     countDownloads: async () => (await loadLessonIds()).length,
     resolveLocalUrl: lessonId => resolveLocalUrl(lessonId).catch(ignoreReadFailure),

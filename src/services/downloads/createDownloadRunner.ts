@@ -7,6 +7,7 @@ import { createBackoff } from '../../utils/createBackoff';
 import { createEmitter } from '../../utils/createEmitter';
 import { logWarning } from '../../utils/logWarning';
 import { runDetached } from '../../utils/runDetached';
+import { sumBy } from '../../utils/sumBy';
 import type { AccountContext } from '../account/createAccountContext';
 import type { DownloadErrorReason } from './downloadError';
 import { getErrorReason } from './downloadError';
@@ -29,6 +30,7 @@ export interface DownloadRunner {
   isDownloading(): boolean;
   /** The combined progress of those lessons that have a download. */
   getPercentDone(lessonIds: string[]): number;
+  getBytesDone(lessonIds: string[]): number;
   subscribeToProgress(listener: () => void): Unsubscribe;
 }
 
@@ -65,10 +67,12 @@ export const createDownloadRunner = (
   const stopBlockedAttempts = (): void =>
     attempts.forEach((attempt, lessonId) => {
       const download = records.get(lessonId);
-      if (!download) attempt.isDiscarded = true;
-      else if (attempt.allowsBackground && !isBackgroundAllowed(download))
-        mediaStore.cancel(lessonId);
-      else if (!canRun(lessonId, download)) mediaStore.cancel(lessonId);
+      if (!download) {
+        attempt.isDiscarded = true;
+        return;
+      }
+      const needsForegroundSession = attempt.allowsBackground && !isBackgroundAllowed(download);
+      if (needsForegroundSession || !canRun(lessonId, download)) mediaStore.cancel(lessonId);
     });
 
   const applyPendingState = (download: Download | undefined, lessonId: string) => {
@@ -152,6 +156,13 @@ export const createDownloadRunner = (
     schedule();
   };
 
+  const listWithProgress = (lessonIds: string[]): Download[] =>
+    lessonIds.flatMap(lessonId => {
+      const download = records.get(lessonId);
+      const progress = attempts.get(lessonId)?.progress;
+      return download && progress ? { ...download, ...progress } : (download ?? []);
+    });
+
   lifecycle.onDispose(
     records.subscribe(({ status }, previous) => {
       if (status !== previous.status) schedule();
@@ -172,12 +183,7 @@ export const createDownloadRunner = (
     retryNow,
     isDownloading: () => attempts.size > 0,
     subscribeToProgress: progressChanges.subscribe,
-    getPercentDone: lessonIds =>
-      getPercentDone(
-        lessonIds.flatMap(lessonId => {
-          const download = records.get(lessonId);
-          return download ? [{ ...download, ...attempts.get(lessonId)?.progress }] : [];
-        })
-      ),
+    getPercentDone: lessonIds => getPercentDone(listWithProgress(lessonIds)),
+    getBytesDone: lessonIds => sumBy(listWithProgress(lessonIds), download => download.bytesDone),
   };
 };

@@ -10,6 +10,7 @@ import {
 } from '../../domain/mediaFile';
 import { createRecordStore } from '../../store/createRecordStore';
 import type { MediaStore } from '../../types/mediaStore';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
 import type { Catalog } from '../catalog/createCatalog';
@@ -38,16 +39,16 @@ export const createMediaStore = (
   const files = services.mediaFiles;
   const manifests = createRecordStore(storage, 'mediaManifests', z.array(mediaFileSchema));
   const cancellations = new Map<string, Cancellation>();
-  const lastOperations = new Map<string, Promise<unknown>>();
+  const operationQueues = new Map<string, ReturnType<typeof createSerialQueue>>();
 
   /** A lesson's operations run one at a time, so that a deletion never overlaps a transfer. */
   const runExclusively = <Result>(
     lessonId: string,
     operation: () => Promise<Result>
   ): Promise<Result> => {
-    const result = (lastOperations.get(lessonId) ?? Promise.resolve()).then(operation, operation);
-    lastOperations.set(lessonId, result);
-    return result;
+    const enqueueOperation = operationQueues.get(lessonId) ?? createSerialQueue();
+    operationQueues.set(lessonId, enqueueOperation);
+    return enqueueOperation(operation);
   };
 
   const loadManifest = async (lessonId: string): Promise<MediaFile[]> => {
