@@ -6,11 +6,14 @@ import type { PromptAnswer } from './promptAnswer';
 import type { StudyDay } from './studyDay';
 import { isBlankText } from './textLimit';
 
-export interface DiaryRecords {
+interface WrittenRecords {
   diaryEntries: ReadonlyMap<string, DiaryEntry>;
   promptAnswers: ReadonlyMap<string, PromptAnswer>;
   lessonNotes: ReadonlyMap<string, LessonNote>;
   coachingSessions: ReadonlyMap<string, CoachingSession>;
+}
+
+export interface DiaryRecords extends WrittenRecords {
   studyDays: ReadonlyMap<string, StudyDay>;
 }
 
@@ -82,7 +85,7 @@ const toSessionNotesItem = (session: CoachingSession): DiaryItem => {
 };
 
 const listItems = (
-  records: DiaryRecords,
+  records: WrittenRecords,
   toSessionItem: (session: CoachingSession) => DiaryItem
 ): DiaryItem[] =>
   [
@@ -95,9 +98,9 @@ const listItems = (
     .sort((left, right) => right.time - left.time);
 
 /** Newest first. A session appears through its debrief. */
-export const listTimelineItems = (records: DiaryRecords): DiaryItem[] =>
+export const listTimelineItems = (records: WrittenRecords): DiaryItem[] =>
   listItems(records, toDebriefItem);
 
 /** Newest first. A session appears once, with all that was written in it and no field labels. */
-export const listSearchableItems = (records: DiaryRecords): DiaryItem[] =>
+export const listSearchableItems = (records: WrittenRecords): DiaryItem[] =>
   listItems(records, toSessionNotesItem);

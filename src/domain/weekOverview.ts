@@ -23,7 +23,10 @@ const filterByWeek = <Data>(
 ): Data[] => {
   const start = parseDateKey(weekStart).getTime();
   const end = parseDateKey(shiftWeek(weekStart, 1)).getTime();
-  return Array.from(records).filter(record => getTime(record) >= start && getTime(record) < end);
+  return Array.from(records).filter(record => {
+    const time = getTime(record);
+    return time >= start && time < end;
+  });
 };
 
 /** Oldest first. */

@@ -21,7 +21,12 @@ interface TimelineProps {
 export const Timeline = memo(function Timeline({ records, todayKey }: TimelineProps): ReactElement {
   const padding = useScreenPadding({ hasFloatingButton: true });
   const openItem = useOpenDiaryItem();
-  const items = useMemo(() => listTimelineItems(records), [records]);
+  const { diaryEntries, promptAnswers, lessonNotes, coachingSessions } = records;
+  // Study time changes while a lesson plays, and must not rebuild the list.
+  const items = useMemo(
+    () => listTimelineItems({ diaryEntries, promptAnswers, lessonNotes, coachingSessions }),
+    [diaryEntries, promptAnswers, lessonNotes, coachingSessions]
+  );
 
   // Days are found per visible row, because grouping thousands of items would delay the tab.
   const renderItem: ListRenderItem<DiaryItem> = ({ item, index }) => {
