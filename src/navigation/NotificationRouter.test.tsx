@@ -12,7 +12,7 @@ const createServices = () => createTestServices({ events: [buildEvent()], prompt
 test.each([
   [EVENT_TARGET, 'Listening lab'],
   [{ screen: 'Prompt', promptId: PROMPT.id }, PROMPT.text],
-  [{ screen: 'WeeklyReview', weekStart: '2027-01-04' }, 'Weekly review'],
+  [{ screen: 'WeeklyReview', weekStart: '2027-01-04' }, 'Sunday review'],
 ])('a tap on %j opens its screen', async (target, heading) => {
   const { services } = await renderScreen('Home', { services: createServices() });
 
