@@ -34,11 +34,11 @@ test('a notification tap waits for the lock', async ({ page }) => {
   await leaveApp(page, TWO_MINUTES_MS);
 
   await simulateNotificationTap(page, { screen: 'WeeklyReview', weekStart: '2026-12-28' });
-  await expect(page.getByText('Weekly review', { exact: true })).not.toBeAttached();
+  await expect(page.getByText('Sunday review', { exact: true })).not.toBeAttached();
   await setPromptResult(page, 'success');
   await tapButton(page, 'Unlock');
 
-  await expect(page.getByRole('heading', { name: 'Weekly review' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Sunday review' })).toBeVisible();
 });
 
 test('without a passcode, the account password unlocks', async ({ page }) => {

@@ -1,5 +1,4 @@
 import { createAppStateMonitor } from '../../src/services/device/createAppStateMonitor';
-import { createLinkOpener } from '../../src/services/device/createLinkOpener';
 import { createViewCapture } from '../../src/services/device/createViewCapture';
 import type { DeviceServices } from '../../src/types/services';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
@@ -31,7 +30,10 @@ export const createBrowserDevice = (): BrowserDevice => {
 
   return {
     ...fakes,
-    links: createLinkOpener(),
+    links: {
+      openUrl: async url => void window.open(url, '_blank', 'noopener'),
+      openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
+    },
     player: createBrowserPlayer(),
     viewCapture: createViewCapture(),
     mediaFiles: createBrowserMediaFiles(fakes),

@@ -79,6 +79,8 @@ export const createCachedResource = <Item>(
     setItems: items => {
       if (lifecycle.isDisposed()) return;
       queryClient.setQueryData(queryKey, items);
+      // setQueryData keeps the count, which `useResource` reports as a failure.
+      query.setState({ fetchFailureCount: 0 });
       persist();
     },
 
