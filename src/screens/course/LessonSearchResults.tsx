@@ -73,7 +73,7 @@ export const LessonSearchResults = memo(function LessonSearchResults({
       keyExtractor={(_entry, index) => String(index)}
       initialNumToRender={4}
       maxToRenderPerBatch={3}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[padding, styles.list]}

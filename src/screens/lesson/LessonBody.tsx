@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { Skeleton } from '../../components/Skeleton';
@@ -29,7 +29,7 @@ export const LessonBody = memo(function LessonBody({
     gcTime: 0,
     retry: false,
   });
-  const markdown = useDeferredValue(areFontsLoaded || fontError ? query.data : undefined);
+  const markdown = areFontsLoaded || fontError ? query.data : undefined;
 
   if (markdown !== undefined) {
     return markdown.trim() ? <LessonMarkdown lessonId={lesson.id} markdown={markdown} /> : null;

@@ -2,6 +2,7 @@ import { ScrollView, Text, View, type ViewProps } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { Typography, type TypographyProps } from '../../../components/Typography';
 import { parseTextUrl } from '../../../domain/links';
+import { MarkdownBlocks } from './MarkdownBlocks';
 import { MarkdownCell } from './MarkdownCell';
 import { MarkdownImage } from './MarkdownImage';
 import {
@@ -89,7 +90,7 @@ export const createMarkdownRules = ({
   );
 
   return {
-    body: createViewRule({ style: styles.blocks }),
+    body: (_node, children) => <MarkdownBlocks blocks={children} />,
     paragraph: createViewRule({ style: styles.paragraph }),
     blockquote: createViewRule({ style: styles.quote }),
     hr: createViewRule({ role: 'separator', style: styles.rule }),
