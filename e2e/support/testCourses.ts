@@ -55,11 +55,11 @@ Dear client,
 export const createCourseParticipant = async (modules, courseFields = {}) => {
   const { firestore } = getDemoAdmin();
   const courseId = createUniqueId('course');
-  const writer = firestore.bulkWriter();
+  const batch = firestore.batch();
   const getLessonId = (moduleNumber, lessonNumber) =>
     `${courseId}-m${moduleNumber}-l${lessonNumber}`;
 
-  writer.set(firestore.doc(`courses/${courseId}`), {
+  batch.set(firestore.doc(`courses/${courseId}`), {
     title: 'Team Coaching',
     summary: 'Coach a group as one client, from the first contract to the last review.',
     moduleCount: modules.length,
@@ -70,13 +70,13 @@ export const createCourseParticipant = async (modules, courseFields = {}) => {
   modules.forEach((lessons, moduleIndex) => {
     const order = moduleIndex + 1;
     const moduleId = `${courseId}-m${order}`;
-    writer.set(firestore.doc(`modules/${moduleId}`), {
+    batch.set(firestore.doc(`modules/${moduleId}`), {
       courseId,
       order,
       title: `Working with teams, part ${order}`,
     });
     lessons.forEach((lessonFields, lessonIndex) =>
-      writer.set(firestore.doc(`lessons/${getLessonId(order, lessonIndex + 1)}`), {
+      batch.set(firestore.doc(`lessons/${getLessonId(order, lessonIndex + 1)}`), {
         courseId,
         moduleId,
         order: lessonIndex + 1,
@@ -89,7 +89,7 @@ export const createCourseParticipant = async (modules, courseFields = {}) => {
       })
     );
   });
-  await writer.close();
+  await batch.commit();
 
   const participant = await createParticipant({
     runIdsByCourseId: { [courseId]: createUniqueId('run') },
