@@ -6,6 +6,7 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
 import { formatCount } from '../../utils/formatText';
+import { useIsLayoutNarrow } from './useIsLayoutNarrow';
 
 interface RankingListRowProps {
   row: RankedRow;
@@ -18,6 +19,7 @@ const LAST_HIGHLIGHTED_RANK = 3;
 
 export const RankingListRow = ({ row, note }: RankingListRowProps): ReactElement => {
   const styles = useStyles();
+  const isNarrow = useIsLayoutNarrow();
   const { rank, displayName, activityScore, isMe } = row;
   const isLeading = rank !== undefined && rank <= LAST_HIGHLIGHTED_RANK;
   const label = [rank && `Rank ${rank}`, displayName, note, formatCount(activityScore, 'point')];
@@ -40,18 +42,20 @@ export const RankingListRow = ({ row, note }: RankingListRowProps): ReactElement
       >
         {rank}
       </Typography>
-      <View style={[styles.avatar, isLeading && styles.leadingAvatar, isMe && styles.ownAvatar]}>
-        <Typography
-          variant="caption"
-          weight="bold"
-          color={isMe ? 'onFill' : otherInitialsColor}
-          maxFontSizeMultiplier={1}
-        >
-          {getInitials(displayName)}
-        </Typography>
-      </View>
+      {!isNarrow && (
+        <View style={[styles.avatar, isLeading && styles.leadingAvatar, isMe && styles.ownAvatar]}>
+          <Typography
+            variant="caption"
+            weight="bold"
+            color={isMe ? 'onFill' : otherInitialsColor}
+            maxFontSizeMultiplier={1}
+          >
+            {getInitials(displayName)}
+          </Typography>
+        </View>
+      )}
       <View style={styles.texts}>
-        <Typography variant="row" weight={isMe ? 'semibold' : 'medium'} numberOfLines={2}>
+        <Typography variant="row" weight={isMe ? 'semibold' : 'medium'} numberOfLines={3}>
           {displayName}
         </Typography>
         {note ? (

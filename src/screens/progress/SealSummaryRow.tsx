@@ -8,6 +8,7 @@ import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { GoalArtwork } from './GoalArtwork';
 import { formatGoalLabel, formatGoalStatus } from './sealTexts';
+import { useIsLayoutNarrow } from './useIsLayoutNarrow';
 
 interface SealSummaryRowProps {
   heading: string;
@@ -23,6 +24,7 @@ export const SealSummaryRow = ({
   onSelect,
 }: SealSummaryRowProps): ReactElement => {
   const { colors } = useTheme();
+  const isNarrow = useIsLayoutNarrow();
 
   return (
     <PressableArea
@@ -41,7 +43,7 @@ export const SealSummaryRow = ({
           {formatGoalStatus(goal)}
         </Typography>
       </View>
-      <ChevronRight size={18} color={colors.textMuted} />
+      {!isNarrow && <ChevronRight size={18} color={colors.textMuted} />}
     </PressableArea>
   );
 };
