@@ -40,6 +40,7 @@ test('a course in progress', async ({ page, launchApp, capture }) => {
   await waitForSealToast(page);
   await capture('continue-in-progress');
   await openTab(page, 'Course');
+  await expect(page.getByText('Your own practice')).toBeVisible();
   await capture('course', FULL_HEIGHT);
   await openLesson(page, 2, 'Questions that open a door');
   await expect(page.getByRole('heading', { name: 'Three tests' })).toBeVisible();

@@ -26,7 +26,7 @@ export const LessonTitleBlock = ({ location }: LessonTitleBlockProps): ReactElem
       <Typography variant="caption" weight="semibold" color="primary">
         {formatLessonDetails(location)}
       </Typography>
-      <Typography role="heading" variant="statistic">
+      <Typography role="heading" variant="statistic" style={styles.title}>
         {lesson.title}
       </Typography>
       <DownloadPill lessonId={lesson.id} />
@@ -35,7 +35,8 @@ export const LessonTitleBlock = ({ location }: LessonTitleBlockProps): ReactElem
 };
 
 const styles = StyleSheet.create({
-  block: { gap: 6 },
+  block: { gap: SPACING.xs },
+  title: { marginBottom: SPACING.sm },
   artwork: {
     aspectRatio: 3,
     marginBottom: SPACING.md,
