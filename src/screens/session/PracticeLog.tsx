@@ -54,6 +54,8 @@ export const PracticeLog = ({ sessions }: PracticeLogProps): ReactElement => {
         // Another list starts at its top, with a new render window.
         key={`${tab}-${openGroup?.key}`}
         data={items}
+        // A list without rows has no control through which a keyboard could scroll it.
+        tabIndex={items.length === 0 ? 0 : undefined}
         keyExtractor={item => ('key' in item ? `group-${item.key}` : item.id)}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
