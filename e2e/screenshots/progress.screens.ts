@@ -101,7 +101,7 @@ test('ranking without a stored copy', async ({ page, capture, launchApp }) => {
   await page.route(isRankingUrl, () => {});
   await launchApp(await createParticipant());
   await openProgress(page);
-  await getHideSwitch(page).scrollIntoViewIfNeeded();
+  await page.getByLabel('Loading the ranking').scrollIntoViewIfNeeded();
   await capture('progress-ranking-loading');
   await expect(page.getByText('Can’t load the ranking')).toBeVisible();
   await capture('progress-ranking-failed');

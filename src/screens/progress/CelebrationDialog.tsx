@@ -48,8 +48,8 @@ export const CelebrationDialog = ({
               style={styles.tag}
             />
           )}
-          <Button label="Continue" onPress={onClose} style={styles.button} />
         </ScrollView>
+        <Button label="Continue" onPress={onClose} style={styles.button} />
       </View>
     </Overlay>
   );
@@ -65,7 +65,12 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.dialog,
   },
-  content: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xxl, paddingTop: SPACING.md },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xxl,
+    paddingTop: SPACING.md,
+  },
   tag: { alignSelf: 'center' },
-  button: { alignSelf: 'stretch', marginTop: SPACING.md },
+  button: { margin: SPACING.xxl, marginTop: SPACING.lg },
 }));

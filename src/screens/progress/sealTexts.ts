@@ -21,7 +21,7 @@ export const SEAL_TEXTS: Record<SealKind, SealTexts> = {
     name: 'Training seal',
     unit: 'module',
     rule: 'Earn the seal of every module in this training.',
-    praise: 'You completed the whole training, from the first lesson to the last.',
+    praise: 'You completed the whole training.',
   },
   practice: {
     name: 'Practice seal',
