@@ -72,7 +72,7 @@ export const DiaryAnswerScreen = ({
         />
       ) : (
         <Typography variant="secondary" color="textMuted" align="center">
-          This question has closed. Your answer stays as you wrote it.
+          This question has closed. Your answer stays.
         </Typography>
       )}
     </Screen>
