@@ -48,7 +48,7 @@ export const ContinueCard = (): ReactElement => {
         <View style={styles.bottomLine}>
           <View style={styles.details}>
             <Typography variant="secondary" weight="medium" color="onFill">
-              {courses.length > 1 ? `${course.title} · ${module.title}` : module.title}
+              {courses.length > 1 ? `${course.title}\u00a0· ${module.title}` : module.title}
             </Typography>
             {isInProgress && lesson.durationSec > 0 ? (
               <LessonTimeLeft lesson={lesson} />
