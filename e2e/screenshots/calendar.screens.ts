@@ -83,7 +83,7 @@ test('event', async ({ page, capture, launchApp }) => {
 
   await publishEvent({ ...event, title: 'Listening lab', cancelled: true });
   await expect(page.getByText('The school cancelled this event.')).toBeVisible();
-  await capture('event-cancelled');
+  await capture('event-cancelled', FULL_HEIGHT);
 
   const invalidEvent = await publishEvent({ runId, startsAt, endsAt: 0, meetingUrl: 'tel:112' });
   await openEvent(page, invalidEvent.id);

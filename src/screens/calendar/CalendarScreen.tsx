@@ -50,7 +50,7 @@ export const CalendarScreen = (): ReactElement => {
 
   if (!allEvents) {
     return (
-      <Screen header={header}>
+      <Screen header={header} isScrollable={hasFailed}>
         {hasFailed ? (
           <ErrorState
             icon={CloudOff}

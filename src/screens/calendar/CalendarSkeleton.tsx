@@ -19,6 +19,6 @@ export const CalendarSkeleton = (): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  skeleton: { gap: SPACING.md },
+  skeleton: { flex: 1, overflow: 'hidden', gap: SPACING.md },
   filters: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -56,7 +56,7 @@ export const EventFacts = ({ event, now }: EventFactsProps): ReactElement => {
         <ListRow
           icon={VideoOff}
           tone="neutral"
-          title="No meeting link yet"
+          title="No meeting link"
           description={
             event.meetingUrl?.trim()
               ? 'The link for this event can’t be opened safely. Please ask the school for a new one.'
