@@ -23,7 +23,7 @@ export const AccountLinks = (): ReactElement => {
         />
         <ListRow
           icon={ListChecks}
-          title="Session history"
+          title="Practice log"
           onPress={() => navigation.navigate('SessionHistory')}
         />
         <ListRow icon={Settings} title="Settings" onPress={() => navigation.navigate('Settings')} />
