@@ -39,7 +39,7 @@ test('keeps a note open when autoplay starts the next lesson', async () => {
   await advanceTime(15_000);
   await advanceTime(100);
 
-  expect(screen.getByText('Lesson title 2', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('Text of lesson 2.', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
