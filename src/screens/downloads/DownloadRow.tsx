@@ -50,15 +50,19 @@ const DownloadRowContent = ({ lessonId, onDelete }: DownloadRowProps): ReactElem
           {location && <Typography variant="caption">{location.module.title}</Typography>}
           <Typography variant="row">{title}</Typography>
           <View style={styles.status}>
-            <Icon size={14} color={colors[foreground]} />
-            <Typography variant="secondary" color={foreground} style={styles.statusText}>
-              {label}
-              {bytesTotal > 0 && (
-                <Typography variant="secondary" color="textMuted">
-                  {` · ${formatBytes(bytesTotal)}`}
-                </Typography>
-              )}
-            </Typography>
+            <View style={styles.state}>
+              <View>
+                <Icon size={14} color={colors[foreground]} />
+              </View>
+              <Typography variant="secondary" color={foreground} style={styles.stateLabel}>
+                {label}
+              </Typography>
+            </View>
+            {bytesTotal > 0 && (
+              <Typography variant="secondary" color="textMuted">
+                {formatBytes(bytesTotal)}
+              </Typography>
+            )}
           </View>
         </PressableArea>
         <IconButton
@@ -93,6 +97,8 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
-  statusText: { flexShrink: 1 },
+  // The size wraps below the state where both do not fit on one line.
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  state: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  stateLabel: { flexShrink: 1 },
 });

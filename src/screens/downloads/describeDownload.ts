@@ -52,7 +52,8 @@ const FAILURES: Record<DownloadFailure, Wording> = {
   },
   invalidContent: {
     label: 'Download failed',
-    explanation: 'What arrived wasn’t the lesson. If this Wi-Fi has a sign-in page, sign in first.',
+    explanation:
+      'What arrived wasn’t the lesson. If this network has a sign-in page, sign in first.',
   },
   damaged: {
     label: 'Download damaged',
