@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { sumValues } from '../utils/sumValues';
 import { idSchema, timestampSchema } from './contentDocuments';
 import { isBlankText } from './textLimit';
 
@@ -23,9 +24,6 @@ export const coachingSessionSchema = z.object({
 
 export type CoachingSession = z.infer<typeof coachingSessionSchema>;
 export type Debrief = NonNullable<CoachingSession['debrief']>;
-
-export const sumValues = (values: number[]): number =>
-  values.reduce((total, value) => total + value, 0);
 
 export const isGuidedSession = (session: CoachingSession): boolean => session.phaseTimes.length > 0;
 

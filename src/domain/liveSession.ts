@@ -1,7 +1,8 @@
 import { z } from 'zod/v3';
+import { sumValues } from '../utils/sumValues';
 import { normalizeAlias } from './clientAlias';
 import type { CoachingSession } from './coachingSession';
-import { plannedPhaseSchema, sumValues } from './coachingSession';
+import { plannedPhaseSchema } from './coachingSession';
 import type { MethodPhase } from './contentDocuments';
 import { idSchema, timestampSchema } from './contentDocuments';
 import { MAX_PLANNED_MIN, MIN_PLANNED_MIN, planPhases } from './sessionPlan';

@@ -1,9 +1,9 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { normalizeAlias } from './clientAlias';
 import type { CoachingSession } from './coachingSession';
 
-const MINUTE_MS = 60_000;
-const DEFAULT_DURATION_MS = 60 * MINUTE_MS;
-const DEFAULT_TIME_STEP_MS = 15 * MINUTE_MS;
+const DEFAULT_DURATION_MS = millisecondsInHour;
+const DEFAULT_TIME_STEP_MS = 15 * millisecondsInMinute;
 const MAX_DURATION_HOURS = 12;
 
 export interface SessionPeriod {
@@ -36,7 +36,7 @@ export const getPeriodError = (
 ): string | undefined => {
   if (endedAt <= startedAt) return 'The session has to end after it starts.';
   if (endedAt > now) return 'That ends in the future. Add the session once it has taken place.';
-  if (endedAt - startedAt > MAX_DURATION_HOURS * 60 * MINUTE_MS) {
+  if (endedAt - startedAt > MAX_DURATION_HOURS * millisecondsInHour) {
     return `That is more than ${MAX_DURATION_HOURS} hours. Check the dates.`;
   }
   return undefined;
@@ -54,7 +54,7 @@ export const createManualSession = (
     id,
     clientAlias: normalizeAlias(clientAlias),
     ...period,
-    plannedMin: Math.round((period.endedAt - period.startedAt) / MINUTE_MS),
+    plannedMin: Math.round((period.endedAt - period.startedAt) / millisecondsInMinute),
     phaseTimes: [],
     notes,
   };

@@ -1,6 +1,8 @@
+import { sumBy } from '../utils/sumBy';
+import { sumValues } from '../utils/sumValues';
 import { getClientKey } from './clientAlias';
 import type { CoachingSession } from './coachingSession';
-import { getSessionDurationSec, sumValues } from './coachingSession';
+import { getSessionDurationSec } from './coachingSession';
 
 export interface SessionGroup {
   key: string;
@@ -17,7 +19,7 @@ export interface PracticeTotals {
   clientCount: number;
 }
 
-export interface PhaseShare {
+interface PhaseShare {
   name: string;
   /** From 0 to 1. */
   averageShare: number;
@@ -60,8 +62,8 @@ export const groupSessionsByClient = (sessions: CoachingSession[]): SessionGroup
   );
 
 export const getPracticeTotals = (clientGroups: SessionGroup[]): PracticeTotals => ({
-  totalSec: sumValues(clientGroups.map(group => group.totalSec)),
-  sessionCount: sumValues(clientGroups.map(group => group.sessions.length)),
+  totalSec: sumBy(clientGroups, group => group.totalSec),
+  sessionCount: sumBy(clientGroups, group => group.sessions.length),
   clientCount: clientGroups.filter(group => group.key !== '').length,
 });
 
@@ -86,7 +88,7 @@ export const getPhaseShares = (
   sessions: CoachingSession[],
   method: WeightedPhase[]
 ): PhaseShare[] => {
-  const methodSec = sumValues(method.map(phase => phase.plannedSec));
+  const methodSec = sumBy(method, phase => phase.plannedSec);
   return method.flatMap(({ name, plannedSec }, index) => {
     const shares = sessions
       .map(session => findPhaseShare(session, method, index))

@@ -1,7 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { LiveSession } from './liveSession';
 import { getTotalSec } from './liveSession';
-
-const MINUTE_MS = 60_000;
 
 // A forgotten session can end at any time since its last phase change or resume.
 
@@ -27,7 +26,7 @@ export const resolveEndAt = (
   const picked = new Date(pickedAt);
   const candidate = new Date(segmentStartedAt);
   candidate.setHours(picked.getHours(), picked.getMinutes(), 0, 0);
-  if (candidate.getTime() + MINUTE_MS <= segmentStartedAt) {
+  if (candidate.getTime() + millisecondsInMinute <= segmentStartedAt) {
     candidate.setDate(candidate.getDate() + 1);
   }
   const endAt = Math.max(segmentStartedAt, candidate.getTime());

@@ -1,4 +1,4 @@
-import { sumValues } from './coachingSession';
+import { sumValues } from '../utils/sumValues';
 import type { LiveSession } from './liveSession';
 
 const DELAY_AFTER_SESSION_MS = 30_000;

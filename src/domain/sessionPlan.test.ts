@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildMethod } from '../../test/sessionBuilders';
-import { sumValues } from './coachingSession';
+import { sumValues } from '../utils/sumValues';
 import { planPhases } from './sessionPlan';
 
 const getLengths = (method, plannedMin) =>

@@ -1,4 +1,4 @@
-import { sumValues } from './coachingSession';
+import { sumValues } from '../utils/sumValues';
 import type { MethodPhase } from './contentDocuments';
 
 export const MIN_PLANNED_MIN = 30;

@@ -1,10 +1,10 @@
 /** Indexes into the original text; `end` is exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }
 
-export interface Snippet {
+interface Snippet {
   text: string;
   ranges: TextRange[];
 }

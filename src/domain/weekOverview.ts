@@ -1,11 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { parseDateKey, toDateKey } from '../utils/dateKeys';
 import type { DiaryRecords } from './diaryItems';
 import type { PromptAnswer } from './promptAnswer';
 
-const DAYS_PER_WEEK = 7;
-
-export interface WeekOverview {
+interface WeekOverview {
   answerCount: number;
   /** Free entries only: the review has its own card. */
   entryCount: number;
@@ -14,7 +13,7 @@ export interface WeekOverview {
 }
 
 export const shiftWeek = (weekStart: string, weekCount: number): string =>
-  toDateKey(addDays(parseDateKey(weekStart), weekCount * DAYS_PER_WEEK));
+  toDateKey(addDays(parseDateKey(weekStart), weekCount * daysInWeek));
 
 const filterByWeek = <Data>(
   records: Iterable<Data>,
@@ -46,7 +45,7 @@ export const buildWeekOverview = (records: DiaryRecords, weekStart: string): Wee
     session => session.startedAt
   );
   let studiedSec = 0;
-  for (let dayIndex = 0; dayIndex < DAYS_PER_WEEK; dayIndex++) {
+  for (let dayIndex = 0; dayIndex < daysInWeek; dayIndex++) {
     const dateKey = toDateKey(addDays(parseDateKey(weekStart), dayIndex));
     studiedSec += records.studyDays.get(dateKey)?.studiedSec ?? 0;
   }

@@ -8,7 +8,7 @@ import type { AccountContext } from '../account/createAccountContext';
 const KEEP_AWAKE_TAG = 'liveSession';
 const TICK_INTERVAL_MS = 1000;
 
-export interface SessionClock {
+interface SessionClock {
   /** The time at which timers are drawn. It changes each second while a session runs. */
   now: ReadonlyStore<number>;
   /** Reads the system clock, and first shifts the live session if that clock moved back. */
