@@ -30,6 +30,7 @@ export const createVideoPlayerDouble = (platform: 'android' | 'ios') => {
 
   const setPlaysWhenReady = value => {
     playsWhenReady = value;
+    if (!value || !player.isAppInBackground) player.hasForegroundService = isAndroid && value;
     updatePlaying();
   };
 
@@ -41,6 +42,9 @@ export const createVideoPlayerDouble = (platform: 'android' | 'ios') => {
     staysActiveInBackground: false,
     showNowPlayingNotification: false,
     timeUpdateEventInterval: 0,
+    isAppInBackground: false,
+    /** A pause ends it, and Android 12 refuses to start it from the background. */
+    hasForegroundService: false,
 
     get currentTime() {
       return positionSec;

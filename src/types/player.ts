@@ -18,8 +18,11 @@ export type PlayerEvent =
 export interface MediaPlayer {
   /** Fills its parent with the video. Android draws only into the view that was mounted last. */
   View: ComponentType;
-  /** Replaces the source and stays paused at `startSec`. Ends in a `loaded` or `failed` event. */
-  load(source: MediaSource, startSec: number): void;
+  /**
+   * Replaces the source at `startSec`, and ends in a `loaded` or `failed` event. The player stays
+   * paused unless `willPlay` is set, which announces a call of `play` on `loaded`.
+   */
+  load(source: MediaSource, startSec: number, willPlay: boolean): void;
   unload(): void;
   play(): void;
   pause(): void;

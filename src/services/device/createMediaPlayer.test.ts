@@ -1,12 +1,13 @@
 import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
+import { createTestServices } from '../../../test/createTestServices';
 import { createVideoPlayerDouble } from '../../../test/createVideoPlayerDouble';
+import { flushPromises, openTestAccount } from '../../../test/openTestAccount';
 import { createMediaPlayer } from './createMediaPlayer';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn(), VideoView: () => null }));
 
 const SOURCE = { url: 'https://media.example/a.mp4', title: 'Listening', subtitle: 'Module 2' };
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 let native;
 let player;
@@ -175,12 +176,47 @@ describe('playing', () => {
   test('reports the end once', async () => {
     await playSource();
     native.endAt(900);
-    expect(listEventTypes()).toEqual(['paused', 'ended']);
+    expect(listEventTypes()).toEqual(['ended', 'paused']);
   });
 
   test('reports an end far before the duration as a failure', async () => {
     await playSource();
     native.endAt(780);
     expect(listEventTypes()).toEqual(['failed']);
+  });
+});
+
+describe('a lesson that plays in the background', () => {
+  const expectedState = { playing: true, hasForegroundService: Platform.OS === 'android' };
+  let account;
+
+  const finishLoading = async () => {
+    await flushPromises();
+    native.finishLoading();
+  };
+
+  beforeEach(async () => {
+    account = await openTestAccount({ ...createTestServices(), player });
+    account.playback.playLessonFrom('lesson-1', 890);
+    await finishLoading();
+    native.isAppInBackground = true;
+  });
+
+  test("keeps Android's foreground service for the next lesson", async () => {
+    native.endAt(900);
+    await finishLoading();
+    expect(native).toMatchObject(expectedState);
+  });
+
+  test("keeps Android's foreground service through a reload", async () => {
+    native.setStatus('error');
+    await finishLoading();
+    expect(native).toMatchObject(expectedState);
+  });
+
+  test("ends Android's foreground service when nothing follows", async () => {
+    account.playback.sleepTimer.set('endOfItem');
+    native.endAt(900);
+    expect(native.hasForegroundService).toBe(false);
   });
 });

@@ -1,5 +1,6 @@
 import { createVideoPlayer, type VideoPlayerStatus, VideoView } from 'expo-video';
 import { createElement, memo } from 'react';
+import { Platform } from 'react-native';
 import type { MediaPlayer, MediaSource, PlayerEvent } from '../../types/player';
 import { createEmitter } from '../../utils/createEmitter';
 import { logWarning } from '../../utils/logWarning';
@@ -78,12 +79,18 @@ export const createMediaPlayer = (): MediaPlayer => {
     phase = nextPhase;
     status = undefined;
     appliedRate = undefined;
-    pause();
     return (loadId += 1);
   };
 
-  const load = async ({ url, title, subtitle }: MediaSource, startSec: number): Promise<void> => {
+  const load = async (
+    { url, title, subtitle }: MediaSource,
+    startSec: number,
+    willPlay: boolean
+  ): Promise<void> => {
+    // A pause ends Android's foreground service, which cannot be started from the background.
+    const shouldPause = !willPlay || Platform.OS !== 'android';
     const currentLoadId = beginReplacement('replacing');
+    if (shouldPause) pause();
     pendingSeekSec = startSec;
     player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
     try {
@@ -96,7 +103,7 @@ export const createMediaPlayer = (): MediaPlayer => {
     if (currentLoadId !== loadId) return;
     phase = 'preparing';
     hasEnded = false;
-    pause();
+    if (shouldPause) pause();
     seek(pendingSeekSec);
     finishLoadIfSettled();
   };
@@ -129,7 +136,6 @@ export const createMediaPlayer = (): MediaPlayer => {
     hasEnded = true;
     if (phase !== 'loaded') return;
     if (player.duration - player.currentTime > POSITION_TOLERANCE_SEC) return fail();
-    pause();
     events.emit({ type: 'ended' });
   });
 
@@ -145,9 +151,10 @@ export const createMediaPlayer = (): MediaPlayer => {
         style: { width: '100%', height: '100%' },
       });
     }),
-    load: (source, startSec) => void load(source, startSec),
+    load: (source, startSec, willPlay) => void load(source, startSec, willPlay),
     unload: () => {
       beginReplacement('empty');
+      pause();
       player.timeUpdateEventInterval = 0;
       player.showNowPlayingNotification = false;
       runDetached('Unloading the media source', player.replaceAsync(null));

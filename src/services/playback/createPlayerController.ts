@@ -12,7 +12,7 @@ const LONG_PAUSE_MS = 5 * 60_000;
 const STALL_TIMEOUT_AFTER_LONG_PAUSE_MS = 4_000;
 const STABLE_PLAYBACK_SEC = 5;
 
-export type ControllerEvent =
+type ControllerEvent =
   /** `elapsedSec` is real time; `playedSinceSeekSec` is media time. */
   | { type: 'advanced'; elapsedSec: number; playedSinceSeekSec: number }
   | { type: 'seeked' | 'ended' };
@@ -135,6 +135,8 @@ export const createPlayerController = (
     watchdog.cancel();
     setState({ status: 'ended', isPlaying: false, positionSec: getState().durationSec });
     events.emit({ type: 'ended' });
+    // A listener may have started the next item, for which the player must not pause.
+    if (!getState().isPlaying) player.pause();
   };
 
   const handleEvent = (event: PlayerEvent): void => {

@@ -89,6 +89,15 @@ describe('a downloaded lesson', () => {
     expect(downloads.reportBrokenFile).toHaveBeenCalledWith('lesson-1');
   });
 
+  test('plays from its file again after the OS ended the paused source', async () => {
+    await fixture.playFrom(100);
+    playback.pause();
+    await failPlayback();
+    playback.play();
+    await flushPromises();
+    expect(player).toMatchObject({ source: { url: LOCAL_URL }, positionSec: 100, isPlaying: true });
+  });
+
   test('shows the offline state when its file fails without a connection', async () => {
     await setConnectionType('none');
     await fixture.playFrom(100);
@@ -128,6 +137,23 @@ describe('a stream', () => {
     playback.play();
     await flushPromises();
     expect(player.loadedUrls).toHaveLength(2);
+  });
+
+  test('that fails while paused is unloaded, so that the lock screen cannot start it', async () => {
+    await fixture.playFrom(100);
+    playback.pause();
+    await failPlayback();
+    expect(player.source).toBeUndefined();
+  });
+
+  test('that failed before the OS reported the outage continues on reconnect', async () => {
+    await fixture.playFrom(100);
+    player.failingUrls.add(STREAM_URL);
+    await failPlayback();
+    await setConnectionType('none');
+    player.failingUrls.clear();
+    await setConnectionType('cellular');
+    expectStreamingAt(100);
   });
 
   test('that stalls while no JS timer runs reloads on a player event', async () => {

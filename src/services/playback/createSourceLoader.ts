@@ -2,7 +2,7 @@ import { logWarning } from '../../utils/logWarning';
 import type { AccountContext } from '../account/createAccountContext';
 import type { DownloadQueue } from '../downloads/createDownloadQueue';
 import { createWatchdog, type Watchdog } from './createWatchdog';
-import type { PlaybackItem, PlaybackStore } from './playbackState';
+import { isFailureStatus, type PlaybackItem, type PlaybackStore } from './playbackState';
 
 const LOAD_TIMEOUTS_MS = { local: 10_000, stream: 30_000 };
 const MAX_RELOAD_COUNT = 1;
@@ -68,7 +68,6 @@ export const createSourceLoader = (
     const { item } = store.getState();
     if (!item) return;
     const currentLoadId = releaseSource();
-    player.pause();
     store.setState({ status: 'loading' });
 
     const localUrl = await findLocalUrl(item);
@@ -78,7 +77,8 @@ export const createSourceLoader = (
     sourceKind = localUrl ? 'local' : 'stream';
     watchdog.start(LOAD_TIMEOUTS_MS[sourceKind]);
     const source = { url: localUrl ?? item.url, title: item.title, subtitle: item.subtitle };
-    player.load(source, store.getState().positionSec);
+    const { positionSec, isPlaying } = store.getState();
+    player.load(source, positionSec, isPlaying);
   };
 
   const load: SourceLoader['load'] = options => {
@@ -97,14 +97,15 @@ export const createSourceLoader = (
   const handleFailure = (): void => {
     const { item, status, isPlaying } = store.getState();
     if (!item) return;
-    if (sourceKind === 'local') {
+    if (!isPlaying && status !== 'loading') {
+      // During a pause a connection may expire, and iOS may release the decoder of an intact file.
+      // The source loads again when playback resumes.
+      unload();
+      store.setState({ status: status === 'ended' ? status : 'ready' });
+    } else if (sourceKind === 'local') {
       isLocalFileBroken = true;
       downloads.reportBrokenFile(item.id);
       void loadSource();
-    } else if (!isPlaying && status !== 'loading') {
-      // A paused stream's connection may expire. It loads again when playback resumes.
-      releaseSource();
-      store.setState({ status: status === 'ended' ? status : 'ready' });
     } else if (reloadCount < MAX_RELOAD_COUNT) {
       reloadCount += 1;
       void loadSource();
@@ -123,7 +124,7 @@ export const createSourceLoader = (
   const watchdog = createWatchdog(handleTimeout);
 
   lifecycle.onReconnect(() => {
-    if (store.getState().status !== 'offline') return;
+    if (!isFailureStatus(store.getState().status)) return;
     store.setState({ isPlaying: Date.now() - interruptedAt < AUTO_RESUME_WINDOW_MS });
     load();
   });

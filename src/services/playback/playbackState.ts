@@ -10,7 +10,7 @@ export interface PlaybackItem {
   durationSec: number;
 }
 
-export type PlaybackStatus = 'loading' | 'ready' | 'buffering' | 'ended' | 'offline' | 'failed';
+type PlaybackStatus = 'loading' | 'ready' | 'buffering' | 'ended' | 'offline' | 'failed';
 
 export interface PlaybackState {
   item: PlaybackItem | undefined;
