@@ -83,6 +83,30 @@ it('counts time away that began during a prompt', async () => {
   expect(appLock.state.getState().isLocked).toBe(true);
 });
 
+it('counts time away when the cancelled prompt is reported only on return', async () => {
+  const { appLock, services } = await openWithLock();
+  services.biometrics.result = 'manual';
+  void appLock.setEnabled(false);
+
+  await leaveApp({ services }, 120_000);
+  services.biometrics.answerPrompt('failure');
+  await flushPromises();
+
+  expect(appLock.state.getState().isLocked).toBe(true);
+});
+
+it("stays unlocked after a slow success in Android's separate passcode activity", async () => {
+  const account = await openWithLock();
+  account.services.biometrics.result = 'manual';
+  await leaveApp(account, 120_000);
+
+  await leaveApp(account, 120_000);
+  account.services.biometrics.answerPrompt('success');
+  await flushPromises();
+
+  expect(account.services.biometrics.promptCount).toBe(1);
+});
+
 it('covers the content while the app is inactive', async () => {
   const { appLock, services } = await openWithLock();
 

@@ -41,8 +41,9 @@ export const createAppLock = ({ email, services, stores, lifecycle }: AccountCon
     isPromptOpen = true;
     const result = await biometrics.authenticate(reason);
     isPromptOpen = false;
-    // The prompt itself makes the app inactive; only a real departure counts afterwards.
-    if (appState.getActivity() === 'background') handleActivity('background');
+    if (result === 'success') backgroundedAt = undefined;
+    // On iOS the prompt itself makes the app inactive, and an `active` event follows.
+    if (appState.getActivity() !== 'inactive') handleActivity(appState.getActivity());
     return result;
   };
 
@@ -59,8 +60,9 @@ export const createAppLock = ({ email, services, stores, lifecycle }: AccountCon
   };
 
   const handleActivity = (activity: AppActivity): void => {
-    if (isPromptOpen) return;
+    // Also during a prompt, whose cancellation the OS may report only when the user returns.
     if (activity === 'background') backgroundedAt ??= Date.now();
+    if (isPromptOpen) return;
     if (activity !== 'active') {
       state.setState({ isCovered: isEnabled() });
       return;
