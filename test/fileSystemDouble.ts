@@ -68,6 +68,10 @@ export class DownloadTask {
   }
   start(expectedState) {
     this.assertState(expectedState);
+    // Android parses the URL with java.net.URI.
+    if (isAndroid && /[ "<>[\]^`{|}]/.test(this.url)) {
+      return Promise.reject(new Error('Illegal character in path'));
+    }
     this.state = 'active';
     phone.tasks.push(this);
     return new Promise((resolve, reject) => Object.assign(this, { resolve, reject }));

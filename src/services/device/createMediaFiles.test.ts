@@ -58,6 +58,17 @@ test('without "Wi-Fi only", the transfer uses a background session', async () =>
   expect(getLastTask().options.sessionType).toBe('background');
 });
 
+test.each([
+  ['Module 1/log [final].pdf', 'Module%201/log%20%5Bfinal%5D.pdf'],
+  ['Module%201/log.pdf?signature=a%2Fb+c&part=1', 'Module%201/log.pdf?signature=a%2Fb+c&part=1'],
+])('the URL path "%s" is requested as "%s"', (urlPath, expectedPath) => {
+  const url = `https://media.example/${urlPath}`;
+
+  account.services.mediaFiles.startTransfer({ url, path: 'log.pdf' }).completion.catch(() => {});
+
+  expect(getLastTask().url).toBe(`https://media.example/${expectedPath}`);
+});
+
 test('a reported network drop pauses, and the next task continues at the same byte', async () => {
   await receiveBody(VIDEO, 400);
 

@@ -12,8 +12,12 @@ const deleteDirectory = async (path: string): Promise<void> => {
   if (directory.exists) directory.delete();
 };
 
+/** Android rejects a space or a bracket in a URL. Existing escapes are not encoded again. */
+const encodeUrl = (url: string): string => encodeURI(url).replace(/%25([0-9a-f]{2})/gi, '%$1');
+
 const startTransfer: MediaFiles['startTransfer'] = request => {
-  const { url, resumeData } = request;
+  const { resumeData } = request;
+  const url = encodeUrl(request.url);
   const file = getFile(request.path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   const options: DownloadTaskOptions = {
