@@ -1,10 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
-import type { ReadonlyStore } from '../../store/createRecordStore';
 import type { AccountStorage } from '../../store/createAccountStorage';
 import { createAccountStorage } from '../../store/createAccountStorage';
 import type { AccountStores } from '../../store/createAccountStores';
 import { createAccountStores } from '../../store/createAccountStores';
+import type { ReadonlyStore } from '../../store/createRecordStore';
 import type { AuthUser } from '../../types/backend';
 import type { Services } from '../../types/services';
 import { runDetached } from '../../utils/runDetached';
@@ -43,12 +43,15 @@ export const createAccountContext = (
     },
   });
 
+  const retryFailedWrites = (): void => runDetached('Storage retry', storage.retryFailedWrites());
+
   lifecycle.onReconnect(() => runDetached('Reconnect', services.content.resetConnection()));
   lifecycle.onForeground(() => {
     is24HourClock.setState(services.localization.uses24HourClock());
     runDetached('Token refresh', services.auth.refreshToken());
-    runDetached('Storage retry', storage.retryFailedWrites());
   });
+  lifecycle.onForeground(retryFailedWrites);
+  lifecycle.onBackground(retryFailedWrites);
   lifecycle.onDispose(() => queryClient.clear());
 
   const stores = createAccountStores(storage);

@@ -58,6 +58,18 @@ it('opens the cached courses while Auth and the network are silent', async () =>
   expect(getAccount().catalog.hasTraining()).toBe(true);
 });
 
+it('stores a failed write when the app moves to the background with free space', async () => {
+  const editedEntry = { ...ENTRY, body: 'Edited' };
+  services.storage.faults.isDiskFull = true;
+  await expect(getAccount().stores.diaryEntries.save(ENTRY.id, editedEntry)).rejects.toThrow();
+  services.storage.faults.isDiskFull = false;
+
+  services.appState.setActivity('background');
+  await relaunchApp();
+
+  expect(await readEntries()).toEqual([editedEntry]);
+});
+
 describe('when the sign-in expires', () => {
   it('cancels the notifications', async () => {
     const cancelAll = jest.spyOn(services.notifier, 'cancelAll');
