@@ -36,7 +36,11 @@ const timeSchema = trimmedSchema
 
 const createUrlSchema = (prefixPattern: RegExp, message: string) =>
   trimmedSchema.refine(url => prefixPattern.test(url) && URL.canParse(url), message);
-const mediaUrlSchema = createUrlSchema(/^https?:\/\//i, 'Expected an http(s):// URL');
+// Release builds block plain HTTP. It is accepted only from a development machine's media server.
+const mediaUrlSchema = createUrlSchema(
+  /^(https:\/\/|http:\/\/(localhost|[\w-]+\.local|[\d.]+):\d+\/)/i,
+  'Expected an https:// URL'
+);
 const meetingUrlSchema = createUrlSchema(/^https:\/\//i, 'Expected an https:// URL');
 
 /** Exports from a spreadsheet or a form hold null or "" for an empty optional field. */

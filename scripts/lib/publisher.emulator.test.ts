@@ -165,6 +165,7 @@ describe('invalid content', () => {
     ['prompts[0].choices[1]', { prompts: [{ ...PROMPT, choices: ['Yes', 'No\u0000'] }] }],
     ['lessons[0].videoURL', { lessons: [{ ...LESSON, videoURL: LESSON.videoUrl }] }],
     ['lessons[0].videoUrl', { lessons: [{ ...LESSON, videoUrl: 'media/lesson.mp4' }] }],
+    ['lessons[0].videoUrl', { lessons: [{ ...LESSON, videoUrl: 'http://example.com/a.mp4' }] }],
     ['lessons[0].moduleId', { lessons: [{ ...LESSON, moduleId: 'missing' }] }],
     ['lessons[0].courseId', { lessons: [{ ...LESSON, courseId: 'other' }] }],
     [
