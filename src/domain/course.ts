@@ -34,7 +34,7 @@ export interface LessonLocation {
   nextLesson: Lesson | undefined;
 }
 
-export const sortByOrder = <Item extends { id: string; order: number }>(items: Item[]): Item[] =>
+const sortByOrder = <Item extends { id: string; order: number }>(items: Item[]): Item[] =>
   [...items].sort((left, right) => left.order - right.order || (left.id < right.id ? -1 : 1));
 
 /** Nests the lessons in their modules, both in display order. */

@@ -19,7 +19,7 @@ export const downloadSchema = z.object({
 });
 
 export type Download = z.infer<typeof downloadSchema>;
-export type DownloadState = Download['state'];
+type DownloadState = Download['state'];
 export type WaitReason = NonNullable<Download['waitReason']>;
 export type DownloadFailure = NonNullable<Download['failure']>;
 

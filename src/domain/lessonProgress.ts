@@ -19,7 +19,7 @@ export type ServerProgress = z.infer<typeof serverProgressSchema>;
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 export type ProgressChange = { positionSec: number } | { completed: true };
 
-export const isSameProgress = (left: ServerProgress, right: ServerProgress): boolean =>
+const isSameProgress = (left: ServerProgress, right: ServerProgress): boolean =>
   left.positionSec === right.positionSec &&
   left.completed === right.completed &&
   left.updatedAt === right.updatedAt;

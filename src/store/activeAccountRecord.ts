@@ -12,7 +12,7 @@ const activeAccountSchema = z.object({
   isSigningOut: z.boolean(),
 });
 
-export type ActiveAccountRecord = z.infer<typeof activeAccountSchema>;
+type ActiveAccountRecord = z.infer<typeof activeAccountSchema>;
 
 export const readActiveAccount = async (
   storage: KeyValueStorage
