@@ -5,6 +5,9 @@ import { logWarning } from '../utils/logWarning';
 import type { RecordSchema } from './recordEncoding';
 import { decodeRecord, encodeRecord } from './recordEncoding';
 
+/** AsyncStorage removes duplicate keys from a `multiGet` in quadratic time, on the JS thread. */
+const READ_BATCH_SIZE = 500;
+
 /** One account's records, each under the key `waymark/<uid>/<collection>/<id>`. */
 export interface AccountStorage {
   /** Leaves out ids that are absent or unreadable. Without `ids`, reads the whole collection. */
@@ -73,11 +76,20 @@ export const createAccountStorage = (storage: KeyValueStorage, uid: string): Acc
     clearFailureIfAllSaved();
   };
 
+  // The batches run in sequence, because AsyncStorage merges concurrent calls into one.
+  const readValues = async (keys: string[]): Promise<(readonly [string, string | null])[]> => {
+    const entries = [];
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      entries.push(...(await storage.multiGet(keys.slice(start, start + READ_BATCH_SIZE))));
+    }
+    return entries;
+  };
+
   const read: AccountStorage['read'] = async (collection, schema, ids) => {
     const prefix = getKey(collection, '');
     const keys = (ids ?? (await listIds(collection))).map(id => prefix + id);
     const records = new Map();
-    for (const [key, storedValue] of keys.length > 0 ? await storage.multiGet(keys) : []) {
+    for (const [key, storedValue] of await readValues(keys)) {
       const value = unsavedValues.get(key) ?? storedValue;
       if (value === null) continue;
       const data = decodeRecord(value, schema);

@@ -40,6 +40,16 @@ it('writes only the changed record', async () => {
   expect(multiSet.mock.calls).toEqual([[[[NOTE_KEY, '{"version":1,"data":"Text"}']]]]);
 });
 
+it('reads a large collection in batches', async () => {
+  const ids = Array.from({ length: 1_200 }, (_, index) => `note-${index}`);
+  await openNotes().updateAll(ids, () => 'Text');
+  const multiGet = jest.spyOn(disk, 'multiGet');
+
+  await openNotes().load();
+
+  expect(multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([500, 500, 200]);
+});
+
 it.each(['user', 'user-a/notes', 'user-b'])('shows uid "%s" nothing of user-a', async uid => {
   await openNotes().save('note-1', 'Private');
 
