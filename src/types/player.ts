@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Unsubscribe } from './device';
 
-export interface MediaSource {
+export interface PlayerSource {
   url: string;
   /** `title` and `subtitle` appear on the lock screen. */
   title: string;
@@ -22,7 +22,7 @@ export interface MediaPlayer {
    * Replaces the source at `startSec`, and ends in a `loaded` or `failed` event. The player stays
    * paused unless `willPlay` is set, which announces a call of `play` on `loaded`.
    */
-  load(source: MediaSource, startSec: number, willPlay: boolean): void;
+  load(source: PlayerSource, startSec: number, willPlay: boolean): void;
   unload(): void;
   play(): void;
   pause(): void;

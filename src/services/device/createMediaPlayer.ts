@@ -1,7 +1,7 @@
 import { createVideoPlayer, type VideoPlayerStatus, VideoView } from 'expo-video';
 import { createElement, memo } from 'react';
 import { Platform } from 'react-native';
-import type { MediaPlayer, MediaSource, PlayerEvent } from '../../types/player';
+import type { MediaPlayer, PlayerEvent, PlayerSource } from '../../types/player';
 import { createEmitter } from '../../utils/createEmitter';
 import { logWarning } from '../../utils/logWarning';
 import { runDetached } from '../../utils/runDetached';
@@ -83,7 +83,7 @@ export const createMediaPlayer = (): MediaPlayer => {
   };
 
   const load = async (
-    { url, title, subtitle }: MediaSource,
+    { url, title, subtitle }: PlayerSource,
     startSec: number,
     willPlay: boolean
   ): Promise<void> => {

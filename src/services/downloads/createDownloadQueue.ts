@@ -28,7 +28,7 @@ export interface DownloadQueue
   allowCurrentConnection(lessonIds: string[]): Promise<void>;
   /** Cancels the downloads and deletes their files. */
   remove(lessonIds: string[]): Promise<void>;
-  /** The URL of the lesson's verified local video, or undefined when there is none. */
+  /** The URL of the lesson's verified local video, or undefined without one. Never rejects. */
   resolveLocalUrl(lessonId: string): Promise<string | undefined>;
   /** The player could not play the local video. */
   reportBrokenFile(lessonId: string): void;

@@ -1,3 +1,4 @@
+import { downloadLessons } from '../../../test/downloadHelpers';
 import { flushPromises } from '../../../test/openTestAccount';
 import { advanceSeconds, createPlaybackFixture } from '../../../test/playbackFixture';
 
@@ -50,7 +51,9 @@ describe('a downloaded lesson', () => {
   });
 
   test('streams when its file cannot be resolved', async () => {
-    downloads.resolveLocalUrl.mockRejectedValue(new Error('I/O error'));
+    downloads.resolveLocalUrl.mockRestore();
+    await downloadLessons(fixture.account);
+    jest.spyOn(fixture.services.mediaFiles, 'getSize').mockRejectedValue(new Error('I/O error'));
     await fixture.playFrom(100);
     expectStreamingAt(100);
   });

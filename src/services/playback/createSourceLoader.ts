@@ -1,4 +1,3 @@
-import { logWarning } from '../../utils/logWarning';
 import type { AccountContext } from '../account/createAccountContext';
 import type { DownloadQueue } from '../downloads/createDownloadQueue';
 import { createWatchdog, type Watchdog } from './createWatchdog';
@@ -54,15 +53,8 @@ export const createSourceLoader = (
     store.setState({ status: isOffline() ? 'offline' : 'failed', isPlaying: false });
   };
 
-  const findLocalUrl = async ({ kind, id }: PlaybackItem): Promise<string | undefined> => {
-    if (kind !== 'lesson' || isLocalFileBroken) return undefined;
-    try {
-      return await downloads.resolveLocalUrl(id);
-    } catch (error) {
-      logWarning(`Resolving the local file of lesson "${id}" failed`, error);
-      return undefined;
-    }
-  };
+  const findLocalUrl = async ({ kind, id }: PlaybackItem): Promise<string | undefined> =>
+    kind === 'lesson' && !isLocalFileBroken ? downloads.resolveLocalUrl(id) : undefined;
 
   const loadSource = async (ignoresConnectivity = false): Promise<void> => {
     const { item } = store.getState();
