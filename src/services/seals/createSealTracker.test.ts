@@ -103,6 +103,19 @@ describe('practice seals', () => {
     expect(account.seals.store.get('practice:25').earnedAt).toBe(sessions[24].endedAt);
   });
 
+  it('does not count the sessions again when a note is edited', async () => {
+    const account = await openTestAccount();
+    const [session] = buildSessionSeries(1);
+    await saveSessions(account, [session]);
+    await flushPromises();
+    const buildPracticeGoals = jest.spyOn(sealRules, 'buildPracticeGoals');
+
+    await account.stores.coachingSessions.save(session.id, { ...session, notes: 'a' });
+    await flushPromises();
+
+    expect(buildPracticeGoals).not.toHaveBeenCalled();
+  });
+
   it('awards a seal that was missed once the stored sessions are loaded', async () => {
     const account = await openTestAccount();
     const entries = buildSessionSeries(25).map(session => [session.id, session]);

@@ -84,6 +84,8 @@ export const createSealTracker = (
     stores.coachingSessions.subscribe(({ status, records }, previous) => {
       if (status !== 'ready') return;
       const isChange = previous.status === 'ready';
+      // Runs on every keystroke in a session's notes, and an edit changes no duration.
+      if (isChange && records.size <= previous.records.size) return;
       runDetached('Awarding practice seals', awardPracticeSeals([...records.values()], isChange));
     })
   );
