@@ -15,7 +15,7 @@ export const calendarEventSchema = schoolEventSchema.extend({
 });
 
 export type CalendarEvent = z.infer<typeof calendarEventSchema>;
-export type EventPhase = 'cancelled' | 'upcoming' | 'ongoing' | 'ended';
+type EventPhase = 'cancelled' | 'upcoming' | 'ongoing' | 'ended';
 
 export const hasValidEnd = (event: SchoolEvent): boolean => event.endsAt > event.startsAt;
 

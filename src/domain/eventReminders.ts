@@ -28,12 +28,12 @@ const LEAD_TIMES_MS: Record<ReminderKind, number> = {
 
 export type DeferralCause = 'quietHours' | 'liveSession';
 
-export type ReminderTiming =
+type ReminderTiming =
   | { status: 'scheduled'; deliverAt: number; deferredBy?: DeferralCause }
   | { status: 'skipped'; cause: DeferralCause }
   | { status: 'past' };
 
-export interface ReminderConstraints {
+interface ReminderConstraints {
   quietHours: QuietHours;
   sessionPeriod: SessionPeriod | null;
   now: number;

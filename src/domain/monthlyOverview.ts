@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { sumValues } from '../utils/sumValues';
 import type { CoachingSession } from './coachingSession';
 import type { LessonProgress } from './lessonProgress';
 import type { StudyDaysByDate } from './rhythm';
@@ -42,7 +43,7 @@ export const buildMonthlyOverview = (
   return {
     monthStart,
     studiedSecByDay,
-    studiedMin: Math.floor(studiedSecByDay.reduce((total, daySec) => total + daySec, 0) / 60),
+    studiedMin: Math.floor(sumValues(studiedSecByDay) / 60),
     activeDayCount: studiedSecByDay.filter(isActiveDay).length,
     completedLessonCount: [...progress].filter(row => isInMonth(row.completedAt)).length,
     sessionCount: [...sessions].filter(session => isInMonth(session.startedAt)).length,

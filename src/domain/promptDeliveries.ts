@@ -16,7 +16,7 @@ export const PROMPT_SLOT_LABELS: Record<PromptSlot, string> = {
   afterClass: 'After-class question',
 };
 
-export interface PromptDelivery {
+interface PromptDelivery {
   prompt: Prompt;
   /** When the prompt appears in the app. For an evening prompt this may be in quiet hours. */
   deliverAt: number;

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import type { ReadonlyStore } from '../../store/createRecordStore';
 import { createValueStore } from '../../store/createValueStore';
 import { createBackoff } from '../../utils/createBackoff';
+import { createSerialQueue } from '../../utils/createSerialQueue';
 import { logWarning } from '../../utils/logWarning';
 import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
@@ -33,7 +34,8 @@ export const createRankingVisibility = ({
     isPending: false,
   });
   const backoff = createBackoff();
-  let lastUpload = Promise.resolve();
+  // Uploads never overlap, so the last choice is the last write.
+  const enqueue = createSerialQueue();
 
   const uploadPendingChoice = async (): Promise<void> => {
     await visibility.load();
@@ -45,12 +47,11 @@ export const createRankingVisibility = ({
     );
   };
 
-  // Uploads never overlap, so the last choice is the last write.
   const uploadNow = (): Promise<void> =>
-    (lastUpload = lastUpload.then(uploadPendingChoice).then(backoff.reset, (error: unknown) => {
+    enqueue(uploadPendingChoice).then(backoff.reset, (error: unknown) => {
       logWarning('Uploading hiddenFromRanking failed', error);
       if (!lifecycle.isDisposed()) backoff.scheduleRetry(uploadNow);
-    }));
+    });
 
   const receiveServerFlag = (isHidden: boolean): void =>
     runDetached(
