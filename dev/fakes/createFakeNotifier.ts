@@ -14,6 +14,8 @@ export interface FakeNotifier extends Notifier {
   requestCount: number;
   isVisibleInForeground: boolean;
   exactAlarmSettingsOpenCount: number;
+  /** How long a notification stays pending after its time, as an inexact Android alarm does. */
+  deliveryDelayMs: number;
   /** Earliest first. */
   pending: StoreApi<PlannedNotification[]>;
   simulateTap(target: NotificationTarget): void;
@@ -25,7 +27,12 @@ export const createFakeNotifier = (): FakeNotifier => {
   let tappedTarget: NotificationTarget | undefined;
 
   const listPendingExcept = (excludedId?: string): PlannedNotification[] =>
-    pending.getState().filter(({ id, deliverAt }) => id !== excludedId && deliverAt > Date.now());
+    pending
+      .getState()
+      .filter(
+        ({ id, deliverAt }) =>
+          id !== excludedId && deliverAt + notifier.deliveryDelayMs > Date.now()
+      );
 
   const notifier: FakeNotifier = {
     permission: 'undetermined',
@@ -34,6 +41,7 @@ export const createFakeNotifier = (): FakeNotifier => {
     isVisibleInForeground: false,
     hasExactAlarmSetting: false,
     exactAlarmSettingsOpenCount: 0,
+    deliveryDelayMs: 0,
     pending,
 
     schedule: async notification => {

@@ -4,7 +4,7 @@ import {
   buildPrompt,
   parseLocalTime,
 } from '../../test/calendarBuilders';
-import { buildNotificationPlan } from './notificationPlan';
+import { buildNotificationPlan, listOverdueNotifications } from './notificationPlan';
 
 const listPlanned = (type, input) =>
   buildNotificationPlan(buildPlanInput(input)).filter(notification => notification.type === type);
@@ -177,4 +177,30 @@ test('the plan holds the earliest 60', () => {
   const plan = buildNotificationPlan(buildPlanInput({ events: [...events].reverse() }));
 
   expect(plan.map(({ target }) => target.eventId)).toEqual(events.slice(0, 60).map(({ id }) => id));
+});
+
+describe('overdue notifications', () => {
+  const countOverdue = (start, now, input = {}) =>
+    listOverdueNotifications(
+      buildPlanInput({ events: [buildEvent({ start })], now: parseLocalTime(now), ...input })
+    ).length;
+
+  test.each([
+    ['is listed 10 min after its time', '2027-01-15 15:00', '2027-01-15 14:10', 1],
+    ['is not listed before its time', '2027-01-15 15:00', '2027-01-15 13:50', 0],
+    ['is not listed an hour after its time', '2027-01-15 15:00', '2027-01-14 16:00', 0],
+    ['is not listed once its event has started', '2027-01-15 08:30', '2027-01-15 08:35', 0],
+    ['is not listed once quiet hours have begun', '2027-01-15 21:45', '2027-01-15 21:05', 0],
+  ])('a reminder %s', (_description, start, now, expectedCount) => {
+    expect(countOverdue(start, now)).toBe(expectedCount);
+  });
+
+  test('a reminder is not listed once a session has started', () => {
+    const sessionPeriod = {
+      startsAt: parseLocalTime('2027-01-15 14:05'),
+      endsAt: parseLocalTime('2027-01-15 16:05'),
+    };
+
+    expect(countOverdue('2027-01-15 15:00', '2027-01-15 14:10', { sessionPeriod })).toBe(0);
+  });
 });

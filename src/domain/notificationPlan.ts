@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek, millisecondsInHour } from 'date-fns/constants';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { toDateKey } from '../utils/dateKeys';
 import type { Prompt, PromptSlot, SchoolEvent } from './contentDocuments';
@@ -15,6 +16,8 @@ import type { NotificationType, Settings } from './settings';
 
 /** iOS keeps 64 pending notifications. */
 const MAX_NOTIFICATION_COUNT = 60;
+/** Android may deliver an inexact alarm this long after its time. */
+const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
 const PLANNED_REVIEW_COUNT = 4;
 const REVIEW_DAY_OFFSET = 6;
 const REVIEW_HOUR = 18;
@@ -25,7 +28,7 @@ const TYPES_BY_SLOT: Record<PromptSlot, NotificationType> = {
   afterClass: 'afterClassPrompt',
 };
 
-export interface NotificationPlanInput {
+interface NotificationPlanInput {
   now: number;
   events: SchoolEvent[];
   prompts: Prompt[];
@@ -90,7 +93,7 @@ const planPrompts = (input: NotificationPlanInput): PlannedNotification[] => {
 
 const planWeeklyReviews = (input: NotificationPlanInput): PlannedNotification[] =>
   Array.from({ length: PLANNED_REVIEW_COUNT }, (_, weekIndex) =>
-    addDays(startOfISOWeek(input.now), weekIndex * 7)
+    addDays(startOfISOWeek(input.now), weekIndex * daysInWeek)
   )
     .slice(input.isCurrentWeekReviewed ? 1 : 0)
     .map(monday => ({
@@ -117,4 +120,16 @@ export const buildNotificationPlan = (input: NotificationPlanInput): PlannedNoti
     )
     .sort((left, right) => left.deliverAt - right.deliverAt)
     .slice(0, MAX_NOTIFICATION_COUNT);
+};
+
+/** The notifications that were due within the last hour and may still be delivered at `input.now`. */
+export const listOverdueNotifications = (input: NotificationPlanInput): PlannedNotification[] => {
+  const { now, events, settings, sessionPeriod } = input;
+  if (isInQuietHours(now, settings) || isInSessionPeriod(now, sessionPeriod)) return [];
+  const hasStarted = (eventId: string): boolean =>
+    events.some(event => event.id === eventId && event.startsAt <= now);
+  return buildNotificationPlan({ ...input, now: now - MAX_DELIVERY_DELAY_MS }).filter(
+    ({ deliverAt, target }) =>
+      deliverAt <= now && !(target.screen === 'Event' && hasStarted(target.eventId))
+  );
 };

@@ -22,6 +22,21 @@ export const getSessionPeriod = (session: LiveSession): SessionPeriod => ({
     session.segmentStartedAt + (session.overdueAfterSec - sumValues(session.phaseTimes)) * 1000,
 });
 
+/**
+ * The period after `session` has started or changed. A `previous` period that is still open keeps
+ * its start, so that what it withheld stays deferred. One that has ended is not reopened, because
+ * the reminders since then were delivered.
+ */
+export const continueSessionPeriod = (
+  previous: SessionPeriod,
+  session: LiveSession,
+  now: number
+): SessionPeriod => {
+  const { endsAt } = getSessionPeriod(session);
+  if (endsAt === previous.endsAt) return previous;
+  return { startsAt: now < previous.endsAt ? Math.min(previous.startsAt, now) : now, endsAt };
+};
+
 /** Shortens `period` when its session ends, so that deferred reminders arrive shortly after `now`. */
 export const closeSessionPeriod = (period: SessionPeriod, now: number): SessionPeriod => ({
   ...period,

@@ -7,20 +7,9 @@ import {
   simulateForeground,
 } from '../../../test/calendarBuilders';
 import { createTestServices } from '../../../test/createTestServices';
+import { listPendingTimes, openNotifyingAccount } from '../../../test/notificationHelpers';
 import { flushPromises, openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
-import { buildLiveSession } from '../../../test/sessionBuilders';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-
-const openAccountWith = (school = {}) =>
-  openTestAccount(createNotifyingServices({ events: [buildEvent()], ...school }));
-
-const listPendingTimes = async ({ services }, type = 'eventReminder') => {
-  await flushPromises();
-  return services.notifier.pending
-    .getState()
-    .filter(notification => notification.type === type)
-    .map(({ deliverAt }) => deliverAt);
-};
 
 describe('permission', () => {
   test('is not requested at launch', async () => {
@@ -49,7 +38,7 @@ describe('permission', () => {
 
 describe('replanning', () => {
   test('a moved event keeps its switches and replaces its reminder', async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
     await account.schedule.setReminder('event-1', 'dayBefore', false);
 
     account.services.content.publishEvents([buildEvent({ start: '2027-01-15 17:00' })]);
@@ -58,7 +47,7 @@ describe('replanning', () => {
   });
 
   test('a disabled type is cancelled', async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
     const notifyTypes = { ...DEFAULT_SETTINGS.notifyTypes, eventReminder: false };
 
     await account.stores.settings.set({ ...DEFAULT_SETTINGS, notifyTypes });
@@ -67,7 +56,7 @@ describe('replanning', () => {
   });
 
   test('changed quiet hours move a reminder', async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
 
     await account.stores.settings.set({ ...DEFAULT_SETTINGS, quietEndMin: 14 * 60 + 30 });
 
@@ -76,7 +65,7 @@ describe('replanning', () => {
 
   test('an answer cancels its prompt', async () => {
     const prompt = buildPrompt('evening');
-    const account = await openAccountWith({ prompts: [prompt] });
+    const account = await openNotifyingAccount({ prompts: [prompt] });
     expect(await listPendingTimes(account, 'eveningPrompt')).toHaveLength(1);
 
     await account.schedule.changeAnswer(prompt, { choice: 'Calm' });
@@ -85,7 +74,7 @@ describe('replanning', () => {
   });
 
   test('an unchanged plan makes no call to the notifier', async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
     const schedule = jest.spyOn(account.services.notifier, 'schedule');
     const cancel = jest.spyOn(account.services.notifier, 'cancel');
 
@@ -96,7 +85,7 @@ describe('replanning', () => {
   });
 
   test('a foreground schedules every notification again, for exact alarms', async () => {
-    const { services } = await openAccountWith();
+    const { services } = await openNotifyingAccount();
     const schedule = jest.spyOn(services.notifier, 'schedule');
 
     simulateForeground(services);
@@ -106,7 +95,7 @@ describe('replanning', () => {
   });
 
   test('a reminder that is due in two seconds stays pending', async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
     jest.setSystemTime(parseLocalTime('2027-01-15 14:00') - 2000);
 
     simulateForeground(account.services);
@@ -115,7 +104,7 @@ describe('replanning', () => {
   });
 
   test('one refused notification does not stop the others', async () => {
-    const account = await openAccountWith({ events: [] });
+    const account = await openNotifyingAccount({ events: [] });
     jest.spyOn(account.services.notifier, 'schedule').mockRejectedValueOnce(new Error('refused'));
 
     account.services.content.publishEvents([buildEvent()]);
@@ -124,7 +113,7 @@ describe('replanning', () => {
   });
 
   test('an offline launch plans from the cache', async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
     await account.services.notifier.cancelAll();
     account.services.network.setConnectionType('none');
 
@@ -132,7 +121,7 @@ describe('replanning', () => {
   });
 
   test('losing the last training cancels everything', async () => {
-    const { services, catalog } = await openAccountWith({ prompts: [buildPrompt('evening')] });
+    const { services, catalog } = await openNotifyingAccount({ prompts: [buildPrompt('evening')] });
 
     services.school.purchases = [];
     await catalog.courses.refresh();
@@ -142,10 +131,34 @@ describe('replanning', () => {
   });
 });
 
+describe('a reminder that Android has delayed', () => {
+  const openAccountAfterDueTime = async () => {
+    const services = createNotifyingServices({ events: [buildEvent()] });
+    Object.assign(services.notifier, { hasExactAlarmSetting: true, deliveryDelayMs: 3_600_000 });
+    const account = await openTestAccount(services);
+    jest.setSystemTime(parseLocalTime('2027-01-15 14:10'));
+    return account;
+  };
+
+  test('stays pending after a launch', async () => {
+    const account = await relaunchAccount(await openAccountAfterDueTime());
+
+    expect(await listPendingTimes(account)).toEqual([parseLocalTime('2027-01-15 14:00')]);
+  });
+
+  test('is cancelled with its event', async () => {
+    const account = await openAccountAfterDueTime();
+
+    account.services.content.publishEvents([buildEvent({ cancelled: true })]);
+
+    expect(await listPendingTimes(account)).toEqual([]);
+  });
+});
+
 describe('a written weekly review', () => {
   const sunday = parseLocalTime('2027-01-17 18:00');
   const openReviewedAccount = async () => {
-    const account = await openAccountWith();
+    const account = await openNotifyingAccount();
     const id = 'review-2027-01-11';
     const review = { id, kind: 'weeklyReview', body: 'A good week', createdAt: 1, updatedAt: 1 };
     await account.stores.diaryEntries.save(id, { ...review, weekStart: '2027-01-11' });
@@ -174,39 +187,9 @@ describe('a written weekly review', () => {
   });
 });
 
-describe('a live session', () => {
-  const openAccountInSession = async () => {
-    const account = await openAccountWith({ events: [buildEvent({ start: '2027-01-13 11:30' })] });
-    await account.stores.liveSession.set(buildLiveSession());
-    return account;
-  };
-
-  test('hides notifications in the foreground until it ends', async () => {
-    const { services, stores } = await openAccountInSession();
-    expect(services.notifier.isVisibleInForeground).toBe(false);
-
-    await stores.liveSession.set(null);
-
-    expect(services.notifier.isVisibleInForeground).toBe(true);
-  });
-
-  test('leaves nothing pending that a locked phone would show', async () => {
-    expect(await listPendingTimes(await openAccountInSession())).toEqual([]);
-  });
-
-  test('delivers a withheld reminder shortly after it ends', async () => {
-    const account = await openAccountInSession();
-    jest.setSystemTime(parseLocalTime('2027-01-13 11:00'));
-
-    await account.stores.liveSession.set(null);
-
-    expect(await listPendingTimes(account)).toEqual([parseLocalTime('2027-01-13 11:00:30')]);
-  });
-});
-
 describe('a closed account', () => {
   test('leaves no notification from a call that was in flight', async () => {
-    const { services, lifecycle } = await openAccountWith({ events: [] });
+    const { services, lifecycle } = await openNotifyingAccount({ events: [] });
     const { notifier } = services;
     const { schedule } = notifier;
     notifier.schedule = async notification => {
@@ -222,7 +205,7 @@ describe('a closed account', () => {
   });
 
   test('has its notifications cancelled by the next account', async () => {
-    const { services, lifecycle } = await openAccountWith();
+    const { services, lifecycle } = await openNotifyingAccount();
     lifecycle.dispose();
 
     await openTestAccount(services, OTHER_USER);

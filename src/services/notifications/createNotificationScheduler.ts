@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { diaryEntrySchema, getWeeklyReviewId } from '../../domain/diaryEntry';
 import type { PlannedNotification } from '../../domain/notification';
-import { buildNotificationPlan } from '../../domain/notificationPlan';
+import { buildNotificationPlan, listOverdueNotifications } from '../../domain/notificationPlan';
 import type { SessionPeriod } from '../../domain/sessionPeriod';
 import type { ReadonlyStore } from '../../store/createRecordStore';
 import type { PermissionState } from '../../types/permission';
@@ -47,7 +47,7 @@ export const createNotificationScheduler = (
       schedule.reminderPreferences.load(),
       stores.promptAnswers.load(),
     ]);
-    return buildNotificationPlan({
+    const input = {
       now: Date.now(),
       events: schedule.events.getItems() ?? [],
       prompts: schedule.prompts.getItems() ?? [],
@@ -57,7 +57,10 @@ export const createNotificationScheduler = (
       isCurrentWeekReviewed: reviews.size > 0,
       sessionPeriod: sessionPeriod.getState(),
       is24Hour: is24HourClock.getState(),
-    });
+    };
+    // An inexact alarm can still be pending after its time, and would be cancelled as unplanned.
+    const overdue = notifier.hasExactAlarmSetting ? listOverdueNotifications(input) : [];
+    return [...overdue, ...buildNotificationPlan(input)];
   };
 
   const replan = async (): Promise<void> => {

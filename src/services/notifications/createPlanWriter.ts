@@ -5,8 +5,11 @@ import type { AccountContext } from '../account/createAccountContext';
 /** The OS rejects or drops a time that has passed when the call reaches it. */
 const MIN_LEAD_TIME_MS = 5_000;
 
-export interface PlanWriter {
-  /** Makes the pending notifications equal to `plan`. Calls must not overlap. */
+interface PlanWriter {
+  /**
+   * Makes the pending notifications equal to `plan`. One that is already due stays pending, but is
+   * not scheduled. Calls must not overlap.
+   */
   writePlan(plan: PlannedNotification[]): Promise<void>;
   /** Makes the next `writePlan` schedule unchanged notifications again. */
   invalidate(): void;
@@ -41,8 +44,8 @@ export const createPlanWriter = ({ uid, services, lifecycle }: AccountContext): 
     for (const notification of notifications) {
       if (lifecycle.isDisposed()) return;
       const isWritten = writtenJsonById.get(notification.id) === JSON.stringify(notification);
-      const isImminent = notification.deliverAt < Date.now() + MIN_LEAD_TIME_MS;
-      if (!isWritten && !isImminent) await scheduleNotification(notification);
+      const isDue = notification.deliverAt < Date.now() + MIN_LEAD_TIME_MS;
+      if (!isWritten && !isDue) await scheduleNotification(notification);
     }
   };
 

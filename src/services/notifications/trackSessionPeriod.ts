@@ -1,7 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 import type { LiveSession } from '../../domain/liveSession';
 import type { SessionPeriod } from '../../domain/sessionPeriod';
-import { closeSessionPeriod, getSessionPeriod } from '../../domain/sessionPeriod';
+import {
+  closeSessionPeriod,
+  continueSessionPeriod,
+  getSessionPeriod,
+} from '../../domain/sessionPeriod';
 import type { ReadonlyStore } from '../../store/createRecordStore';
 import type { AccountContext } from '../account/createAccountContext';
 
@@ -14,11 +18,12 @@ export const trackSessionPeriod = ({
 
   const updatePeriod = (session: LiveSession | null): void => {
     const previous = period.getState();
-    const next = session
-      ? getSessionPeriod(session)
-      : previous && closeSessionPeriod(previous, Date.now());
-    if (next?.startsAt !== previous?.startsAt || next?.endsAt !== previous?.endsAt) {
-      period.setState(next, true);
+    if (!previous) {
+      period.setState(session && getSessionPeriod(session), true);
+    } else if (session) {
+      period.setState(continueSessionPeriod(previous, session, Date.now()), true);
+    } else {
+      period.setState(closeSessionPeriod(previous, Date.now()), true);
     }
   };
 
