@@ -124,7 +124,7 @@ test('the next lesson plays on at the chosen speed', async ({ page }) => {
 
 test('a podcast episode resumes where the listener stopped', async ({ page }) => {
   await signIn(page, await createParticipant());
-  await tapButton(page, 'All episodes');
+  await tapButton(page, 'See all episodes');
   await tapButton(page, 'Play episode');
   await waitForPosition(page, 1);
   await tapButton(page, 'Forward 15 seconds');
@@ -133,7 +133,7 @@ test('a podcast episode resumes where the listener stopped', async ({ page }) =>
   await tapButton(page, 'Back');
   await tapButton(page, 'Close player');
 
-  await tapButton(page, 'All episodes');
+  await tapButton(page, 'See all episodes');
   await tapButton(page, 'Play episode');
   const resumedSec = await page.getByRole('slider').getAttribute('aria-valuenow');
   expect(Number(positionSec)).toBeGreaterThanOrEqual(15);

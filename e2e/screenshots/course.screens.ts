@@ -5,7 +5,7 @@ import { openTab, setAppActivity, setOffline, tapButton } from '../support/appAc
 import { openLesson } from '../support/courseActions';
 import { createParticipant, createUniqueId, writeServerProgress } from '../support/participants';
 import { createCourseParticipant, PASTED_MARKDOWN } from '../support/testCourses';
-import { test } from './fixtures';
+import { test, waitForSealToast } from './fixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
@@ -19,12 +19,6 @@ const createStudent = async () => {
   }
   await writeServerProgress(student.uid, 'mastery-m2-l2', { positionSec: 312 });
   return student;
-};
-
-const waitForSealToast = async page => {
-  const toast = page.getByText('from earlier study');
-  await expect(toast).toBeInViewport();
-  await expect(toast).not.toBeInViewport();
 };
 
 const removeStoredTexts = (page, uid) =>

@@ -23,6 +23,25 @@ const findSeriousViolations = async (page: Page) => {
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
 };
 
+/** Waits until the toast about seals from earlier study has come and gone. */
+export const waitForSealToast = async (page: Page) => {
+  const toast = page.getByText('from earlier study');
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
+};
+
+/** From the next launch on, every read of the stored coaching sessions fails. */
+export const failSessionReads = (page: Page) =>
+  page.addInitScript(() => {
+    Object.defineProperty(window, 'waymarkDevice', {
+      set: ({ storage }) => {
+        const { multiGet } = storage;
+        storage.multiGet = keys =>
+          keys[0].includes('/coachingSessions/') ? Promise.reject(new Error()) : multiGet(keys);
+      },
+    });
+  });
+
 export const test = baseTest.extend({
   fontScale: [1, { option: true }],
 

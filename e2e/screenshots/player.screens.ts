@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
+import { PORTS } from '../../dev/environment';
 import { openTab, setOffline, tapButton } from '../support/appActions';
 import { openLesson } from '../support/courseActions';
+import { writeLocalRecords } from '../support/localRecords';
 import { createParticipant, writeServerProgress } from '../support/participants';
 import { getVideoPlayer, tapPlayerButton, waitForPosition } from '../support/playerActions';
 import { test } from './fixtures';
@@ -63,7 +65,7 @@ test('podcast', async ({ page, capture, launchApp }) => {
   await launchApp(await createParticipant());
   await page.getByRole('button', { name: /^Play When/ }).scrollIntoViewIfNeeded();
   await capture('podcast-card');
-  await tapButton(page, 'All episodes');
+  await tapButton(page, 'See all episodes');
   await capture('podcast', { isFullHeight: true });
   await tapButton(page, 'Play episode');
   await waitForPosition(page, 1);
@@ -74,7 +76,38 @@ test('podcast', async ({ page, capture, launchApp }) => {
   await capture('podcast-mini');
 
   await setOffline(page, true);
-  await tapButton(page, 'All episodes');
+  await tapButton(page, 'See all episodes');
   await tapButton(page, 'Play Finding your first five clients');
   await capture('podcast-offline');
+});
+
+test('podcast without episodes', async ({ page, capture, launchApp }) => {
+  const participant = await createParticipant();
+  await launchApp(participant);
+  await expect(page.getByRole('button', { name: /^Play When/ })).toBeVisible();
+  await page.route(
+    url => url.port === String(PORTS.firestore),
+    () => {}
+  );
+  await writeLocalRecords(page, participant.uid, 'cacheIndexes', {
+    podcastEpisodes: { pageCount: 0, fetchedAt: Date.now() },
+  });
+  await page.reload();
+  await tapButton(page, 'See all episodes');
+  await expect(page.getByText('No episodes yet')).toBeVisible();
+  await capture('podcast-empty');
+
+  await page.evaluate(
+    key => waymarkDevice.storage.multiRemove([key]),
+    `waymark/${participant.uid}/cacheIndexes/podcastEpisodes`
+  );
+  await page.reload();
+  await page.getByText('The episodes didn’t load.').scrollIntoViewIfNeeded({ timeout: 60_000 });
+  await capture('podcast-card-failed');
+  await tapButton(page, 'See all episodes');
+  await tapButton(page, 'Try again');
+  await expect(page.getByLabel('Loading episodes')).toBeVisible();
+  await capture('podcast-loading');
+  await expect(page.getByText('Can’t load the podcast')).toBeVisible();
+  await capture('podcast-failed');
 });

@@ -11,7 +11,7 @@ import {
   pickTime,
   startSession,
 } from '../support/sessionActions';
-import { test } from './fixtures';
+import { failSessionReads, test } from './fixtures';
 
 const DAY_MS = 86_400_000;
 const ALIASES = ['M.K.', 'The architect', 'J.', 'M.K.', undefined, 'Night-shift nurse'];
@@ -144,4 +144,30 @@ test('practice log', async ({ page, capture, launchApp }) => {
   }
   await tapButton(page, /^M\.K\./);
   await capture('session-log-client');
+});
+
+test('sessions with unreadable storage', async ({ page, capture, launchApp }) => {
+  await launchApp(await createCoach(page));
+  await failSessionReads(page);
+  await page.reload();
+  await openTab(page, 'Session');
+  await expect(page.getByText('Can’t open your sessions')).toBeVisible();
+  await capture('session-read-failed', { isFullHeight: true });
+  await tapButton(page, 'Practice log');
+  await capture('session-log-read-failed');
+});
+
+test('deleted session', async ({ page, capture, launchApp }) => {
+  await launchApp(await createCoach(page));
+  await openTab(page, 'Session');
+  const row = await page.getByRole('button', { name: /^The architect.*min/ }).elementHandle();
+  await row.click();
+  await tapButton(page, 'Delete session');
+  // Taps the row again before the list has rendered without it.
+  await page.getByRole('button', { name: 'Delete', exact: true }).evaluate((button, staleRow) => {
+    button.click();
+    staleRow.click();
+  }, row);
+  await expect(page.getByRole('heading', { name: 'Session deleted' })).toBeVisible();
+  await capture('session-deleted');
 });

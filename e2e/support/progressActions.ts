@@ -1,8 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import { getDemoAdmin } from '../../dev/server/adminApp';
+import { toDateKey } from '../../src/utils/dateKeys';
 import { tapButton } from './appActions';
 import { writeLocalRecords } from './localRecords';
 import { createUniqueId, writeServerProgress } from './participants';
+
+const DAY_MS = 24 * 60 * 60_000;
+const MINUTES_BY_DAYS_AGO = [
+  12, 48, 25, 8, 0, 33, 62, 0, 18, 27, 0, 0, 41, 15, 22, 55, 9, 0, 30, 24,
+];
 
 export const openProgress = async (page: Page) => {
   await tapButton(page, 'Progress');
@@ -27,6 +33,15 @@ export const writeLocalSessions = (page: Page, uid, sessions) =>
     'coachingSessions',
     Object.fromEntries(sessions.map(session => [session.id, session]))
   );
+
+/** Stores about three weeks of study, with a few days off. */
+export const writeLocalStudyDays = (page: Page, uid) => {
+  const studyDays = MINUTES_BY_DAYS_AGO.map((minutes, daysAgo) => [
+    toDateKey(Date.now() - daysAgo * DAY_MS),
+    { studiedSec: minutes * 60 },
+  ]);
+  return writeLocalRecords(page, uid, 'studyDays', Object.fromEntries(studyDays));
+};
 
 /** Adds members with a score and no sign-in to the run. */
 export const addClassmates = async (runId, scoresByName) => {

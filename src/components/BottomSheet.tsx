@@ -7,6 +7,7 @@ import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
 import { SHADOWS } from '../theme/shadows';
 import { SPACING } from '../theme/spacing';
+import { useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Typography } from './Typography';
@@ -27,6 +28,7 @@ export const BottomSheet = ({
   onClose,
   children,
 }: BottomSheetProps): ReactElement => {
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -47,7 +49,7 @@ export const BottomSheet = ({
     <Overlay isVisible={isVisible} label={title} onClose={onClose} placement="bottom">
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
         <View style={styles.header}>
-          <Typography role="heading" variant="title" style={styles.title}>
+          <Typography role="heading" variant={isNarrow ? 'section' : 'title'} style={styles.title}>
             {title}
           </Typography>
           <IconButton icon={X} iconSize={20} variant="muted" label="Close" onPress={onClose} />

@@ -26,6 +26,8 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const MAX_NARROW_LABEL_LENGTH = 16;
+
 const LABEL_COLORS: Record<ButtonVariant, ColorToken> = {
   primary: 'onFill',
   secondary: 'text',
@@ -45,8 +47,10 @@ export const Button = ({
   'aria-label': ariaLabel = label,
   style,
 }: ButtonProps): ReactElement => {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const styles = useStyles();
+  // An icon beside a label that wraps would sit at the button's edge.
+  const isIconVisible = !isLoading && !(isNarrow && label.length > MAX_NARROW_LABEL_LENGTH);
   const labelColor = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
 
   return (
@@ -66,7 +70,7 @@ export const Button = ({
       {variant === 'primary' && !isDisabled && <GradientView style={StyleSheet.absoluteFill} />}
       <View style={[styles.content, iconPosition === 'trailing' && styles.reversed]}>
         {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-        {!isLoading && Icon && (
+        {Icon && isIconVisible && (
           <Icon size={size === 'small' ? 16 : 20} color={colors[labelColor]} />
         )}
         <Typography

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
@@ -20,6 +20,7 @@ interface ChipProps {
   /** Shows a legend dot of this color before the label. */
   dotColor?: ColorToken;
   isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export const Chip = ({
@@ -30,6 +31,7 @@ export const Chip = ({
   icon: Icon,
   dotColor,
   isDisabled,
+  style,
 }: ChipProps): ReactElement => {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -42,7 +44,7 @@ export const Chip = ({
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, style]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}

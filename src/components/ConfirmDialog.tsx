@@ -5,6 +5,7 @@ import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
 import { SHADOWS } from '../theme/shadows';
 import { SPACING } from '../theme/spacing';
+import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
@@ -41,6 +42,7 @@ export const ConfirmDialog = ({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement => {
+  const { isNarrow } = useTheme();
   const styles = useStyles();
 
   const cancelUnlessBusy = () => {
@@ -51,32 +53,30 @@ export const ConfirmDialog = ({
     <Overlay isVisible={isVisible} label={title} onClose={cancelUnlessBusy}>
       <View style={styles.dialog}>
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {icon && <IconTile icon={icon} size={48} tone={isDestructive ? 'danger' : 'primary'} />}
+          {icon && !isNarrow && (
+            <IconTile icon={icon} size={48} tone={isDestructive ? 'danger' : 'primary'} />
+          )}
           <Typography role="heading" variant="title">
             {title}
           </Typography>
-          <Typography>{message}</Typography>
+          <Typography variant={isNarrow ? 'secondary' : 'body'}>{message}</Typography>
           {children}
-          <View style={styles.actions}>
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              isLoading={isBusy}
-              isDisabled={isConfirmDisabled}
-              onPress={onConfirm}
-            />
-            <Button
-              variant="secondary"
-              label={cancelLabel}
-              isDisabled={isBusy}
-              onPress={onCancel}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={isBusy}
+            isDisabled={isConfirmDisabled}
+            onPress={onConfirm}
+          />
+          <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
+        </View>
       </View>
     </Overlay>
   );
@@ -91,7 +91,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderRadius: RADII.sheet,
     boxShadow: SHADOWS.dialog,
+    overflow: 'hidden',
   },
-  content: { gap: SPACING.md, padding: SPACING.xxl },
-  actions: { gap: SPACING.sm, marginTop: SPACING.sm },
+  content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: SPACING.xxl, paddingTop: SPACING.md },
 }));

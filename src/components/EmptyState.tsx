@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xl,
-    padding: SPACING.lg,
+    paddingVertical: SPACING.lg,
   },
   texts: { width: '100%', maxWidth: 320, gap: SPACING.sm },
   actions: { width: '100%', maxWidth: 280, gap: SPACING.sm },

@@ -30,7 +30,7 @@ export const FreshnessStrip = ({
     <NoticeStrip
       icon={CloudOff}
       message={`Can’t reach the school.${age}`}
-      actionLabel="Retry"
+      actionLabel="Try again"
       onAction={onRetry}
     />
   ) : (

@@ -49,10 +49,10 @@ export const ListGroup = ({
   );
 };
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isNarrow }) => ({
   container: { gap: SPACING.sm },
   note: { paddingHorizontal: SPACING.xs },
   group: { borderRadius: RADII.group },
   divider: { height: 1, marginLeft: SPACING.lg, backgroundColor: colors.border },
-  dividerAfterIcon: { marginLeft: SPACING.lg + ICON_TILE_SIZE + SPACING.md },
+  dividerAfterIcon: { marginLeft: SPACING.lg + (isNarrow ? 0 : ICON_TILE_SIZE + SPACING.md) },
 }));

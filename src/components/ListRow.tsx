@@ -34,11 +34,11 @@ export const ListRow = ({
   isDisabled,
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement => {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
 
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Typography

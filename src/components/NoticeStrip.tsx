@@ -50,7 +50,7 @@ export const NoticeStrip = ({
           aria-live="polite"
           variant="secondary"
           weight="medium"
-          color={foreground}
+          color={tone === 'neutral' ? 'textBody' : 'text'}
           style={styles.message}
         >
           {message}
@@ -60,7 +60,7 @@ export const NoticeStrip = ({
             <Typography
               variant="secondary"
               weight="bold"
-              color={foreground}
+              color={tone === 'neutral' ? 'primary' : foreground}
               style={styles.actionLabel}
             >
               {actionLabel}

@@ -76,6 +76,8 @@ export const Screen = ({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a hardware keyboard scroll a screen that has no control.
+            tabIndex={0}
             contentContainerStyle={contentStyles}
             keyboardShouldPersistTaps="handled"
             refreshControl={

@@ -18,18 +18,18 @@ interface StatTileProps {
 /** Fills an equal share of its row. */
 export const StatTile = ({ value, label, icon, tone, style }: StatTileProps): ReactElement => (
   <Card accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, style]}>
+    <Typography variant="caption">{label}</Typography>
     <View style={styles.valueLine}>
       <Typography variant="statistic" isTabular style={styles.value}>
         {value}
       </Typography>
       {icon && <IconTile icon={icon} tone={tone} size={32} />}
     </View>
-    <Typography variant="caption">{label}</Typography>
   </Card>
 );
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, padding: SPACING.md, gap: 2 },
+  tile: { flex: 1, justifyContent: 'space-between', paddingVertical: SPACING.md, gap: SPACING.xs },
   valueLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   value: { flex: 1 },
 });

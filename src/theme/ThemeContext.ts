@@ -5,10 +5,13 @@ export interface Theme {
   colors: Colors;
   isDark: boolean;
   fontScale: number;
+  /** True when the phone is so narrow for the text size that rows drop their decoration. */
+  isNarrow: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
   colors: LIGHT_COLORS,
   isDark: false,
   fontScale: 1,
+  isNarrow: false,
 });

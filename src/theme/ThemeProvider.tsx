@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { ThemeContext } from './ThemeContext';
 
@@ -9,6 +9,8 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
+const MIN_SCALED_WIDTH = 300;
+
 /** May be nested to render a subtree in a fixed appearance or font scale. */
 export const ThemeProvider = ({
   preference,
@@ -17,9 +19,12 @@ export const ThemeProvider = ({
 }: ThemeProviderProps): ReactElement => {
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+  // The shorter side, so that rotating for a fullscreen video does not change the theme.
+  const isNarrow = Math.min(width, height) / (systemFontScale * fontScale) < MIN_SCALED_WIDTH;
   const theme = useMemo(
-    () => ({ colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark, fontScale }),
-    [isDark, fontScale]
+    () => ({ colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark, fontScale, isNarrow }),
+    [isDark, fontScale, isNarrow]
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

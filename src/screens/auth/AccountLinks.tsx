@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import History from 'lucide-react-native/icons/history';
 import LogOut from 'lucide-react-native/icons/log-out';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
@@ -22,7 +22,7 @@ export const AccountLinks = (): ReactElement => {
           onPress={() => navigation.navigate('StandaloneDiary')}
         />
         <ListRow
-          icon={ListChecks}
+          icon={History}
           title="Practice log"
           onPress={() => navigation.navigate('SessionHistory')}
         />

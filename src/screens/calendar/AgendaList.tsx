@@ -81,5 +81,5 @@ export const AgendaList = ({
 };
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  row: { gap: SPACING.md, paddingTop: SPACING.md },
 });

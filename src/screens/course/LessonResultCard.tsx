@@ -12,6 +12,7 @@ import type { LessonSearchEntry } from '../../domain/lessonSearch';
 import { buildSnippet, findMatchRanges } from '../../domain/textSearch';
 import { useLessonLocation } from '../../hooks/useCourses';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 
 interface LessonResultCardProps {
   entry: LessonSearchEntry;
@@ -20,8 +21,8 @@ interface LessonResultCardProps {
 }
 
 // Constant elements are skipped when a keystroke renders the card again.
-const VIDEO_TILE = <IconTile icon={CirclePlay} size={44} />;
-const READING_TILE = <IconTile icon={BookOpen} tone="accent" size={44} />;
+const VIDEO_TILE = <IconTile icon={CirclePlay} />;
+const READING_TILE = <IconTile icon={BookOpen} tone="accent" />;
 
 export const LessonResultCard = memo(function LessonResultCard({
   entry: { lesson, text },
@@ -29,6 +30,7 @@ export const LessonResultCard = memo(function LessonResultCard({
   isCourseShown,
 }: LessonResultCardProps): ReactElement | null {
   const navigation = useNavigation();
+  const { isNarrow } = useTheme();
   const location = useLessonLocation(lesson.id);
   if (!location) return null;
 
@@ -39,10 +41,10 @@ export const LessonResultCard = memo(function LessonResultCard({
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
       style={styles.card}
     >
-      {lesson.videoUrl ? VIDEO_TILE : READING_TILE}
+      {!isNarrow && (lesson.videoUrl ? VIDEO_TILE : READING_TILE)}
       <View style={styles.texts}>
         <HighlightedText
-          variant="cardTitle"
+          variant="row"
           text={lesson.title}
           ranges={findMatchRanges(lesson.title, terms)}
         />
@@ -59,6 +61,6 @@ export const LessonResultCard = memo(function LessonResultCard({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', padding: 14 },
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1, gap: SPACING.xs },
 });

@@ -30,11 +30,11 @@ export const LessonRow = memo(function LessonRow({
   const status = useLessonStatus(lesson.id);
   const statusLabel = STATUS_LABELS[status] ?? (isCurrent ? 'Up next' : undefined);
   const length = formatLessonLength(lesson);
-  const fileCount = lesson.attachments.length;
+  const attachmentCount = lesson.attachments.length;
   const details = [
     status !== 'completed' && statusLabel,
     length,
-    fileCount > 0 && formatCount(fileCount, 'file'),
+    attachmentCount > 0 && formatCount(attachmentCount, 'attachment'),
   ];
 
   return (

@@ -38,8 +38,10 @@ export const DiaryAnswerScreen = ({
       <Screen header={<BackHeader title="Your answer" />}>
         <EmptyState
           icon={MessageCircle}
-          title="Answer removed"
+          title="Answer deleted"
           message="It is no longer in your diary."
+          actionLabel="Go back"
+          onAction={() => navigation.goBack()}
         />
       </Screen>
     );

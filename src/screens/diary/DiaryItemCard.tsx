@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Play from 'lucide-react-native/icons/play';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -15,6 +15,7 @@ import type { DiaryItem } from '../../domain/diaryItems';
 import { SPACING } from '../../theme/spacing';
 import type { Tone } from '../../theme/tones';
 import { TONES } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
 import { formatClock } from '../../utils/formatText';
 import { formatWeek } from './formatDiaryText';
 
@@ -30,8 +31,8 @@ const APPEARANCES: Record<DiaryItem['kind'], { label: string; icon: LucideIcon; 
   review: { label: 'Review', icon: CalendarCheck, tone: 'accent' },
   answer: { label: 'Answer', icon: MessageCircle, tone: 'warning' },
   lessonNote: { label: 'Lesson note', icon: CirclePlay, tone: 'accent' },
-  debrief: { label: 'Session debrief', icon: Users, tone: 'success' },
-  sessionNotes: { label: 'Session notes', icon: Users, tone: 'success' },
+  debrief: { label: 'Session debrief', icon: MessagesSquare, tone: 'success' },
+  sessionNotes: { label: 'Session notes', icon: MessagesSquare, tone: 'success' },
 };
 
 const formatKind = (item: DiaryItem): string => {
@@ -45,11 +46,12 @@ export const DiaryItemCard = ({
   onOpen,
   children,
 }: DiaryItemCardProps): ReactElement => {
+  const { isNarrow } = useTheme();
   const { icon, tone } = APPEARANCES[item.kind];
 
   return (
     <Card onPress={() => onOpen(item)} style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.labels}>
           <Typography variant="caption" weight="semibold" color={TONES[tone].foreground}>
@@ -69,7 +71,7 @@ export const DiaryItemCard = ({
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 14, marginBottom: SPACING.sm },
+  card: { flexDirection: 'row', marginTop: SPACING.md },
   content: { flex: 1, gap: SPACING.xs },
   tag: { marginTop: 2 },
   labels: {

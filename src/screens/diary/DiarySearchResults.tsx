@@ -61,7 +61,7 @@ export const DiarySearchResults = memo(function DiarySearchResults({
       <EmptyState
         icon={SearchX}
         title="Nothing found"
-        message="Try another word, or fewer of them."
+        message="Check the spelling, or try fewer words."
       />
     );
   };
@@ -81,7 +81,14 @@ export const DiarySearchResults = memo(function DiarySearchResults({
       contentContainerStyle={padding}
       ListHeaderComponent={
         results.length > 0 ? (
-          <Typography role="status" aria-live="polite" variant="overline" style={styles.count}>
+          <Typography
+            role="status"
+            aria-live="polite"
+            variant="secondary"
+            weight="medium"
+            color="textMuted"
+            style={styles.count}
+          >
             {formatCount(results.length, 'result')}
           </Typography>
         ) : null
@@ -92,6 +99,6 @@ export const DiarySearchResults = memo(function DiarySearchResults({
 });
 
 const styles = StyleSheet.create({
-  skeletons: { gap: SPACING.sm },
-  count: { marginVertical: SPACING.sm, marginLeft: SPACING.xs },
+  skeletons: { gap: SPACING.md },
+  count: { marginTop: SPACING.sm },
 });

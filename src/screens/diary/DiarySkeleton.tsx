@@ -27,9 +27,9 @@ export const DiarySkeleton = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm, overflow: 'hidden' },
+  column: { gap: SPACING.md, overflow: 'hidden' },
   week: { alignSelf: 'center', marginTop: SPACING.xs, marginBottom: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.md },
   tile: { flex: 1 },
   day: { marginTop: SPACING.sm },
 });

@@ -19,6 +19,6 @@ export const PrivacyNote = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: SPACING.sm },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: SPACING.xs },
   text: { flexShrink: 1 },
 });

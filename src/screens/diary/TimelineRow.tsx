@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import type { DiaryItem } from '../../domain/diaryItems';
 import { useFormatTime } from '../../hooks/useFormatTime';
@@ -24,9 +25,9 @@ export const TimelineRow = memo(function TimelineRow({
   return (
     <View>
       {dayLabel ? (
-        <Typography role="heading" variant="overline" style={styles.day}>
-          {dayLabel}
-        </Typography>
+        <View style={styles.day}>
+          <SectionHeader title={dayLabel} />
+        </View>
       ) : null}
       <DiaryItemCard item={item} timeLabel={formatTime(item.time)} onOpen={onOpen}>
         {item.title ? (
@@ -43,5 +44,5 @@ export const TimelineRow = memo(function TimelineRow({
 });
 
 const styles = StyleSheet.create({
-  day: { marginTop: SPACING.lg, marginBottom: SPACING.sm, marginLeft: SPACING.xs },
+  day: { marginTop: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PeriodStepper } from '../../components/PeriodStepper';
@@ -48,7 +48,12 @@ export const WeekSummary = memo(function WeekSummary({
         <StatTile label="Entries" value={overview.entryCount} icon={PenLine} tone="primary" />
       </View>
       <View style={styles.tiles}>
-        <StatTile label="Sessions" value={overview.sessionCount} icon={Users} tone="success" />
+        <StatTile
+          label="Sessions"
+          value={overview.sessionCount}
+          icon={MessagesSquare}
+          tone="success"
+        />
         <StatTile label="Minutes studied" value={overview.studiedMin} icon={Clock} tone="accent" />
       </View>
       <ReviewCard records={records} weekStart={weekStart} todayKey={todayKey} />
@@ -57,6 +62,6 @@ export const WeekSummary = memo(function WeekSummary({
 });
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm },
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  summary: { gap: SPACING.md },
+  tiles: { flexDirection: 'row', gap: SPACING.md },
 });

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
@@ -40,9 +40,8 @@ export const DownloadsScreen = (): ReactElement => {
         </View>
       )}
       {status === 'error' && (
-        <ErrorState
-          title="Can’t read your downloads"
-          message="Nothing was deleted. Please try again."
+        <ReadErrorState
+          subject="downloads"
           onRetry={() => runDownloadAction(downloads.records.load())}
         />
       )}

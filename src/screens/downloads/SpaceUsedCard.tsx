@@ -14,6 +14,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { formatBytes } from '../../utils/formatBytes';
 import { formatCount } from '../../utils/formatText';
 import { SpaceUsedText } from './SpaceUsedText';
@@ -26,6 +27,7 @@ interface SpaceUsedCardProps {
 
 export const SpaceUsedCard = ({ records, onRemoveCompleted }: SpaceUsedCardProps): ReactElement => {
   const { downloads, services, stores } = useAccount();
+  const { isNarrow } = useTheme();
   const wifiOnly = useSettings(settings => settings.wifiOnly);
   const changeSettings = useChangeSettings();
   const completedIds = useRecordStore(
@@ -42,7 +44,7 @@ export const SpaceUsedCard = ({ records, onRemoveCompleted }: SpaceUsedCardProps
   return (
     <ListGroup hasIcons={false}>
       <View style={styles.summary}>
-        <IconTile icon={HardDrive} size={52} />
+        {!isNarrow && <IconTile icon={HardDrive} size={52} />}
         <View style={styles.texts}>
           <SpaceUsedText lessonIds={[...records.keys()]} />
           {availableBytes !== undefined && (

@@ -45,11 +45,11 @@ export const ContinueCard = (): ReactElement => {
         <Typography variant="title" color="onFill">
           {lesson.title}
         </Typography>
+        <Typography variant="secondary" weight="medium" color="onFill">
+          {courses.length > 1 ? `${course.title}\u00a0· ${module.title}` : module.title}
+        </Typography>
         <View style={styles.bottomLine}>
           <View style={styles.details}>
-            <Typography variant="secondary" weight="medium" color="onFill">
-              {courses.length > 1 ? `${course.title}\u00a0· ${module.title}` : module.title}
-            </Typography>
             {isInProgress && lesson.durationSec > 0 ? (
               <LessonTimeLeft lesson={lesson} />
             ) : (
@@ -82,12 +82,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.group,
     boxShadow: SHADOWS.raised,
   },
-  content: { gap: SPACING.xs, padding: SPACING.xl, borderRadius: RADII.group },
-  bottomLine: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.lg },
-  details: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: SPACING.md },
+  content: { gap: SPACING.xs, padding: SPACING.lg, borderRadius: RADII.group },
+  bottomLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  details: { flex: 1 },
   playButton: {
-    width: 56,
-    height: 56,
+    width: 52,
+    height: 52,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.onFill,

@@ -17,7 +17,7 @@ export const HomeHeader = (): ReactElement => {
 
   return (
     <ScreenHeader
-      eyebrow={format(now, 'EEEE, d MMMM')}
+      eyebrow={format(now, 'EEEE d MMMM')}
       title={buildGreeting(displayName)}
       actions={
         <>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardLabel } from '../../components/CardLabel';
 import { NotificationPermissionStrip } from '../../components/NotificationPermissionStrip';
 import { PressableArea } from '../../components/PressableArea';
 import { Skeleton } from '../../components/Skeleton';
@@ -21,11 +23,13 @@ import { useSettings } from '../../hooks/useSettings';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { formatDay } from '../../utils/formatDates';
 import { EventTags } from '../calendar/EventTags';
 
 export const NextEventCard = (): ReactElement | null => {
   const navigation = useNavigation();
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const { schedule, is24HourClock } = useAccount();
   const { items: events, hasFailed } = useResource(schedule.events);
@@ -43,21 +47,21 @@ export const NextEventCard = (): ReactElement | null => {
 
   return (
     <Card>
-      <Typography role="heading" variant="overline">
-        Next event
-      </Typography>
+      <CardLabel icon={CalendarDays} label="Next event" />
       <PressableArea
         onPress={() => navigation.navigate('Event', { eventId: event.id })}
         style={styles.event}
       >
-        <View aria-hidden style={styles.dateBlock}>
-          <Typography variant="overline" color="primary" maxFontSizeMultiplier={1.2}>
-            {format(event.startsAt, 'MMM')}
-          </Typography>
-          <Typography variant="statistic" color="primary" maxFontSizeMultiplier={1.2}>
-            {format(event.startsAt, 'd')}
-          </Typography>
-        </View>
+        {!isNarrow && (
+          <View aria-hidden style={styles.dateBlock}>
+            <Typography variant="overline" color="primary" maxFontSizeMultiplier={1.2}>
+              {format(event.startsAt, 'MMM')}
+            </Typography>
+            <Typography variant="statistic" color="primary" maxFontSizeMultiplier={1.2}>
+              {format(event.startsAt, 'd')}
+            </Typography>
+          </View>
+        )}
         <View style={styles.texts}>
           <Typography variant="cardTitle">{event.title}</Typography>
           <Typography variant="secondary" isTabular>

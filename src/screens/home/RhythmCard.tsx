@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../components/Card';
+import { CardHeadline } from '../../components/CardHeadline';
+import { CardLabel } from '../../components/CardLabel';
 import { Skeleton } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
 import { listWeekActivity, summarizeRhythm } from '../../domain/rhythm';
@@ -14,11 +18,10 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
-import { RhythmHeadline } from '../progress/RhythmHeadline';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const DOT_SIZE = 28;
-const CARD_HEIGHT = 138;
+const CARD_HEIGHT = 170;
 
 export const RhythmCard = (): ReactElement | null => {
   const { colors } = useTheme();
@@ -49,7 +52,12 @@ export const RhythmCard = (): ReactElement | null => {
       aria-label={`Study rhythm: ${summary.title}. ${summary.message}${weekLabel}`}
       onPress={() => navigation.navigate('Progress')}
     >
-      <RhythmHeadline {...summary} />
+      <CardLabel
+        icon={Sprout}
+        label="Study rhythm"
+        trailing={<ChevronRight size={18} color={colors.textMuted} />}
+      />
+      <CardHeadline {...summary} />
       <View style={styles.week}>
         {WEEKDAYS.map((weekday, index) => (
           <View key={weekday} style={styles.day}>
@@ -78,8 +86,8 @@ export const RhythmCard = (): ReactElement | null => {
 };
 
 const useStyles = createStyles(({ colors }) => ({
-  week: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  week: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { alignItems: 'center', gap: SPACING.xs },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,

@@ -34,7 +34,7 @@ export const LessonNoteSheet = ({ note, onClose }: LessonNoteSheetProps): ReactE
         multiline
         autoFocus
         placeholder="What do you want to remember?"
-        hint="Saved as you type, only on this phone."
+        hint="Saved on this phone as you type."
         style={styles.input}
         {...textProps}
       />

@@ -47,6 +47,14 @@ test('an empty feed says where episodes will appear', async () => {
   expect(screen.getByText('No episodes yet')).toBeOnTheScreen();
 });
 
+test('Home says so when the feed failed to load', async () => {
+  const services = createTestServices();
+  services.content.fetchPodcastEpisodes.mockRejectedValue(new Error('Unavailable'));
+  await renderScreen('Home', { services });
+  await advanceTime(10_000);
+  expect(screen.getByText('The episodes didn’t load.')).toBeOnTheScreen();
+});
+
 test('a feed that failed to load can be retried', async () => {
   const services = createTestServices({ podcastEpisodes: [buildEpisode(1)] });
   services.content.fetchPodcastEpisodes.mockRejectedValue(new Error('Unavailable'));

@@ -14,7 +14,7 @@ it('opens a seal with the date it was earned', async () => {
     arrange: account => account.progressSync.markComplete('lesson-3'),
   });
   await pressButton(/^Module seal: Module title 2/);
-  expect(screen.getByText('Earned 13 January 2027')).toBeOnTheScreen();
+  expect(screen.getByText('Earned 13 Jan 2027')).toBeOnTheScreen();
 });
 
 it('shows the own row outside the top 10 without a rank', async () => {

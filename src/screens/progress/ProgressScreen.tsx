@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { CourseSwitcher } from '../../components/CourseSwitcher';
-import { ErrorState } from '../../components/ErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useSelectedCourse } from '../../hooks/useCourses';
@@ -31,13 +31,7 @@ export const ProgressScreen = (): ReactElement => {
     <Screen header={<BackHeader title="Progress" />} {...refreshControl}>
       <CourseSwitcher />
       {!isReady && !hasFailed && <ProgressSkeleton />}
-      {hasFailed && (
-        <ErrorState
-          title="Can’t open your progress"
-          message="This phone’s storage didn’t answer. Nothing is lost."
-          onRetry={reload}
-        />
-      )}
+      {hasFailed && <ReadErrorState subject="progress" onRetry={reload} />}
       {isReady && <SealsSection course={course} records={records} />}
       {isRestVisible && (
         <>

@@ -5,8 +5,8 @@ import { getInitials, type RankedRow } from '../../domain/ranking';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../utils/formatText';
-import { useIsLayoutNarrow } from './useIsLayoutNarrow';
 
 interface RankingListRowProps {
   row: RankedRow;
@@ -19,7 +19,7 @@ const LAST_HIGHLIGHTED_RANK = 3;
 
 export const RankingListRow = ({ row, note }: RankingListRowProps): ReactElement => {
   const styles = useStyles();
-  const isNarrow = useIsLayoutNarrow();
+  const { isNarrow } = useTheme();
   const { rank, displayName, activityScore, isMe } = row;
   const isLeading = rank !== undefined && rank <= LAST_HIGHLIGHTED_RANK;
   const label = [rank && `Rank ${rank}`, displayName, note, formatCount(activityScore, 'point')];

@@ -1,6 +1,8 @@
+import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CardHeadline } from '../../components/CardHeadline';
 import { MonthGrid } from '../../components/MonthGrid';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -13,7 +15,6 @@ import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { toDateKey } from '../../utils/dateKeys';
 import { RhythmDay } from './RhythmDay';
-import { RhythmHeadline } from './RhythmHeadline';
 import { RHYTHM_LEVELS } from './rhythmLevels';
 import { useMonthStepper } from './useMonthStepper';
 
@@ -32,7 +33,7 @@ export const RhythmSection = ({ studyDays }: RhythmSectionProps): ReactElement =
     <>
       <SectionHeader title="Study rhythm" />
       <Card role="group" aria-label="Rhythm calendar">
-        <RhythmHeadline {...summarizeRhythm(studyDays, now)} />
+        <CardHeadline icon={Sprout} {...summarizeRhythm(studyDays, now)} />
         <View style={styles.calendar}>
           <PeriodStepper {...stepperProps} />
           <MonthGrid

@@ -42,7 +42,7 @@ it('shows only a toast for the old seals of a first sign-in', async () => {
   }
   await renderScreen('Home', { services });
   await waitForAnnouncement();
-  expect(screen.getByText('3 seals from earlier study added to Progress')).toBeOnTheScreen();
+  expect(screen.getByText('3 seals from earlier study added to Progress.')).toBeOnTheScreen();
   expect(screen.queryByText(/seal earned/)).toBeNull();
 });
 

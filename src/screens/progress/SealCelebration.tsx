@@ -36,7 +36,7 @@ export const SealCelebration = (): ReactElement | null => {
         setShownSeals(pendingSeals);
       } else {
         showToast(
-          `${formatCount(pendingSeals.length, 'seal')} from earlier study added to Progress`
+          `${formatCount(pendingSeals.length, 'seal')} from earlier study added to Progress.`
         );
         seals.markAnnounced(pendingSeals);
       }

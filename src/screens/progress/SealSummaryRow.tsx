@@ -8,7 +8,6 @@ import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { GoalArtwork } from './GoalArtwork';
 import { formatGoalLabel, formatGoalStatus } from './sealTexts';
-import { useIsLayoutNarrow } from './useIsLayoutNarrow';
 
 interface SealSummaryRowProps {
   heading: string;
@@ -23,8 +22,7 @@ export const SealSummaryRow = ({
   sealWidth,
   onSelect,
 }: SealSummaryRowProps): ReactElement => {
-  const { colors } = useTheme();
-  const isNarrow = useIsLayoutNarrow();
+  const { colors, isNarrow } = useTheme();
 
   return (
     <PressableArea

@@ -34,9 +34,9 @@ export const SEAL_TEXTS: Record<SealKind, SealTexts> = {
 export const formatSealName = ({ kind, title }: SealIdentity): string =>
   `${SEAL_TEXTS[kind].name}: ${title}`;
 
-/** `Earned 4 January 2027`, or `2 of 4 lessons`. */
+/** `Earned 4 Jan 2027`, or `2 of 4 lessons`. */
 export const formatGoalStatus = (goal: SealGoal): string => {
-  if (goal.earnedAt !== undefined) return `Earned ${format(goal.earnedAt, 'd MMMM yyyy')}`;
+  if (goal.earnedAt !== undefined) return `Earned ${format(goal.earnedAt, 'd MMM yyyy')}`;
   if (goal.requiredCount === 0) return 'Coming soon';
   return `${goal.completedCount} of ${formatCount(goal.requiredCount, SEAL_TEXTS[goal.kind].unit)}`;
 };

@@ -29,7 +29,7 @@ export const useImageExport = (viewRef: RefObject<View | null>, title: string): 
       setLastSaveResult(result);
       if (result === 'saved') {
         haptics.playSuccess();
-        showToast('Saved to your photos', 'success');
+        showToast('Saved to your photos.', 'success');
       } else {
         await shareSheet.sharePng(uri, title);
       }

@@ -60,6 +60,7 @@ export const AnswerForm = ({
               icon={choice === answer?.choice ? Check : undefined}
               isSelected={choice === answer?.choice}
               onPress={() => toggleChoice(choice)}
+              style={[styles.choice, choices.length % 2 === 0 && styles.pairedChoice]}
             />
           ))}
         </View>
@@ -81,6 +82,9 @@ export const AnswerForm = ({
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
+  choice: { flexGrow: 1 },
+  // At most two fit in a row, so an even number of choices forms a grid.
+  pairedChoice: { minWidth: '45%' },
   compactField: { minHeight: 50, maxHeight: 160 },
   field: { minHeight: 140, maxHeight: 240 },
 });

@@ -95,6 +95,6 @@ export const PracticeLog = ({ sessions }: PracticeLogProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
+  list: { gap: SPACING.md },
   header: { gap: SPACING.md, marginBottom: SPACING.xs },
 });

@@ -36,9 +36,7 @@ export const RecentSessions = memo(function RecentSessions({
             tone="neutral"
             title="Add a past session"
             description={
-              sessions.length === 0
-                ? 'No sessions yet. One held without the guide counts too.'
-                : undefined
+              sessions.length === 0 ? 'One held without the guide counts too' : undefined
             }
             onPress={() => navigation.navigate('AddSession')}
           />

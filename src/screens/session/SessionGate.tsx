@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
@@ -15,6 +16,7 @@ interface SessionGateProps {
 
 /** Renders `children` once the record is read, or a screen that says why it is not there. */
 export const SessionGate = ({ sessionId, children }: SessionGateProps): ReactElement => {
+  const navigation = useNavigation();
   const store = useAccount().stores.coachingSessions;
   const status = useRecordStore(store, state => state.status);
   const session = useRecordStore(store, state => state.records.get(sessionId));
@@ -27,6 +29,8 @@ export const SessionGate = ({ sessionId, children }: SessionGateProps): ReactEle
           icon={SearchX}
           title="Session deleted"
           message="It is no longer in your practice log."
+          actionLabel="Go back"
+          onAction={() => navigation.goBack()}
         />
       ) : (
         <SessionsFallback status={status} />

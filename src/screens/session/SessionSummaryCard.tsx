@@ -9,7 +9,6 @@ import { useNow } from '../../hooks/useNow';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
 import { formatDay } from '../../utils/formatDates';
-import { formatMinutes } from '../../utils/formatText';
 import { formatDuration, getSessionTitle } from './formatSession';
 
 interface SessionSummaryCardProps {
@@ -36,9 +35,7 @@ export const SessionSummaryCard = ({ session }: SessionSummaryCardProps): ReactE
           {formatDuration(getSessionDurationSec(session))}
         </Typography>
         <Typography variant="secondary" weight="medium" color="onFill">
-          {isGuidedSession(session)
-            ? `of ${formatMinutes(plannedMin)} planned`
-            : 'held without the guide'}
+          {isGuidedSession(session) ? `of ${plannedMin} min planned` : 'held without the guide'}
         </Typography>
       </View>
     </GradientView>

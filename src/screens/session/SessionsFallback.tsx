@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../components/ErrorState';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { useAccount } from '../../hooks/useAccount';
 import { runDetached } from '../../utils/runDetached';
 import { RowsSkeleton } from './RowsSkeleton';
@@ -14,9 +14,8 @@ export const SessionsFallback = ({ status }: SessionsFallbackProps): ReactElemen
   return status === 'loading' ? (
     <RowsSkeleton label="Loading your sessions" rowCount={3} />
   ) : (
-    <ErrorState
-      title="Can’t read your sessions"
-      message="They are still on this phone. Please try again."
+    <ReadErrorState
+      subject="sessions"
       onRetry={() => runDetached('Loading sessions', coachingSessions.load())}
     />
   );

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeadline } from '../../components/CardHeadline';
 import { findPreviousAgreement, getAliasError } from '../../domain/clientAlias';
 import type { CoachingSession } from '../../domain/coachingSession';
 import { findLatestThingToTry } from '../../domain/coachingSession';
@@ -47,6 +49,11 @@ export const StartCard = ({
 
   return (
     <Card>
+      <CardHeadline
+        icon={MessagesSquare}
+        title="Guided session"
+        message="Phases, questions and time, even offline."
+      />
       <AliasField value={clientAlias} sessions={sessions} onChange={setClientAlias} />
       {previous && <PreviousAgreement session={previous} />}
       <DurationPicker value={plannedMin} onChange={onPlannedMinChange} />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
@@ -28,19 +28,19 @@ const ROWS: { type: NotificationType; icon: LucideIcon; title: string; descripti
     type: 'eveningPrompt',
     icon: Sunset,
     title: 'Evening question',
-    description: 'To look back on it',
+    description: 'To close the day',
   },
   {
     type: 'afterClassPrompt',
-    icon: MessageCircle,
+    icon: GraduationCap,
     title: 'After-class question',
     description: '15 minutes after a broadcast',
   },
   {
     type: 'weeklyReview',
-    icon: NotebookPen,
-    title: 'Weekly review',
-    description: 'On Sunday evening',
+    icon: CalendarCheck,
+    title: 'Sunday review',
+    description: 'To look back on the week',
   },
 ];
 

@@ -23,7 +23,7 @@ export const PrivacyScreen = (): ReactElement => (
         icon={NotebookPen}
         tone="success"
         title="Your diary"
-        description="Entries, weekly reviews, answers and lesson notes"
+        description="Entries, Sunday reviews, answers and lesson notes"
       />
       <ListRow
         icon={MessagesSquare}
@@ -50,7 +50,7 @@ export const PrivacyScreen = (): ReactElement => (
         description="Where you stopped, when, and what you completed, so that the website shows the same"
       />
     </ListGroup>
-    <ListGroup title="Your classmates">
+    <ListGroup title="Your group">
       <ListRow
         icon={Trophy}
         tone="accent"
