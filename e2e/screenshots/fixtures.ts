@@ -58,6 +58,8 @@ export const test = baseTest.extend({
       if (isFullHeight) {
         const height = Math.min(viewport.height + (await measureOverflow(page)), 4000);
         await page.setViewportSize({ width: viewport.width, height });
+        // react-native-web misses a color scheme change that arrives in the same frame as a resize.
+        await page.waitForTimeout(SETTLE_TIME_MS);
       }
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });

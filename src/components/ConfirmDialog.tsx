@@ -82,7 +82,7 @@ export const ConfirmDialog = ({
   );
 };
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isNarrow }) => ({
   dialog: {
     width: '100%',
     maxWidth: 380,
@@ -93,6 +93,14 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: SHADOWS.dialog,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.md, padding: SPACING.xxl, paddingBottom: SPACING.sm },
-  actions: { gap: SPACING.sm, padding: SPACING.xxl, paddingTop: SPACING.md },
+  content: {
+    gap: SPACING.md,
+    padding: isNarrow ? SPACING.lg : SPACING.xxl,
+    paddingBottom: SPACING.sm,
+  },
+  actions: {
+    gap: SPACING.sm,
+    padding: isNarrow ? SPACING.lg : SPACING.xxl,
+    paddingTop: SPACING.md,
+  },
 }));

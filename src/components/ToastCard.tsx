@@ -26,7 +26,7 @@ export const ToastCard = ({ message, tone }: ToastCardProps): ReactElement => {
   );
 };
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   toast: {
     maxWidth: 480,
     flexDirection: 'row',
@@ -35,9 +35,10 @@ const useStyles = createStyles(({ colors }) => ({
     marginHorizontal: GUTTER,
     padding: SPACING.md,
     paddingRight: SPACING.lg,
-    backgroundColor: colors.surface,
+    // A shadow alone does not separate the toast from a dark card.
+    backgroundColor: isDark ? colors.surfaceMuted : colors.surface,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: isDark ? colors.borderStrong : colors.border,
     borderRadius: RADII.group,
     boxShadow: SHADOWS.dialog,
   },

@@ -30,7 +30,7 @@ export const ResponseListCard = ({
   emptyMessage,
   responses,
 }: ResponseListCardProps): ReactElement => {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
@@ -41,7 +41,7 @@ export const ResponseListCard = ({
 
   const summary = (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.titles}>
         <Typography variant="row">{title}</Typography>
         {!isExpanded && (

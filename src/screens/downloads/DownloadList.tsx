@@ -76,7 +76,7 @@ export const DownloadList = ({ records }: DownloadListProps): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  sectionHeader: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  item: { paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  sectionHeader: { paddingBottom: SPACING.md },
+  item: { paddingBottom: SPACING.md },
 });

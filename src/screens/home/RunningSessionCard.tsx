@@ -19,7 +19,7 @@ import { getSessionTitle } from '../session/formatSession';
 
 export const RunningSessionCard = (): ReactElement | null => {
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const styles = useStyles();
   const session = useStore(useAccount().stores.liveSession);
   const totalMin = useSessionClock(now =>
@@ -37,7 +37,7 @@ export const RunningSessionCard = (): ReactElement | null => {
       style={styles.card}
     >
       <View style={styles.row}>
-        <IconTile icon={session.isPaused ? Pause : Timer} size={48} />
+        {!isNarrow && <IconTile icon={session.isPaused ? Pause : Timer} size={48} />}
         <View style={styles.texts}>
           <Typography variant="overline" color="primary">
             {status}

@@ -55,6 +55,15 @@ test('Home says so when the feed failed to load', async () => {
   expect(screen.getByText('The episodes didn’t load.')).toBeOnTheScreen();
 });
 
+test('a retry shows the skeleton while it waits for the feed', async () => {
+  const services = createTestServices();
+  services.content.fetchPodcastEpisodes.mockRejectedValue(new Error('Unavailable'));
+  await renderScreen('Podcast', { services });
+  services.content.fetchPodcastEpisodes.mockReturnValue(new Promise(() => {}));
+  await pressButton('Try again');
+  expect(screen.getByLabelText('Loading episodes')).toBeOnTheScreen();
+});
+
 test('a feed that failed to load can be retried', async () => {
   const services = createTestServices({ podcastEpisodes: [buildEpisode(1)] });
   services.content.fetchPodcastEpisodes.mockRejectedValue(new Error('Unavailable'));

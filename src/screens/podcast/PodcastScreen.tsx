@@ -7,6 +7,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { FreshnessStrip } from '../../components/FreshnessStrip';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useResource } from '../../hooks/useResource';
 import { EpisodeList } from './EpisodeList';
 import { PodcastSkeleton } from './PodcastSkeleton';
@@ -16,7 +17,8 @@ export const PodcastScreen = (): ReactElement => {
   const { items: episodes, fetchedAt, hasFailed } = useResource(podcast.episodes);
   const newestEpisode = episodes?.[0];
   const header = <BackHeader title="Podcast" />;
-  const retry = (): void => void podcast.refresh();
+  const { isRefreshing, onRefresh: retry } = useRefreshControl(podcast.refresh);
+  const isErrorVisible = hasFailed && !isRefreshing;
 
   // Episodes stay marked as new for the length of the visit.
   useEffect(
@@ -45,7 +47,7 @@ export const PodcastScreen = (): ReactElement => {
           message="When the school publishes an episode, you’ll find it here and on Home."
         />
       )}
-      {!episodes && hasFailed && (
+      {!episodes && isErrorVisible && (
         <ErrorState
           icon={CloudOff}
           title="Can’t load the podcast"
@@ -53,7 +55,7 @@ export const PodcastScreen = (): ReactElement => {
           onRetry={retry}
         />
       )}
-      {!episodes && !hasFailed && <PodcastSkeleton />}
+      {!episodes && !isErrorVisible && <PodcastSkeleton />}
     </Screen>
   );
 };

@@ -29,7 +29,7 @@ export const SessionRow = memo(function SessionRow({
       tone={isGuided ? 'primary' : 'accent'}
       title={getSessionTitle(session)}
       value={formatDuration(getSessionDurationSec(session))}
-      description={isGuided ? start : `${start} · No guide`}
+      description={isGuided ? start : `${start}\u00a0· No guide`}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     />
   );
