@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   type StyleProp,
   View,
@@ -14,6 +13,7 @@ import type { ColorToken } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, SPACING } from '../theme/spacing';
 import { useTheme } from '../theme/useTheme';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 interface ScreenProps {
   /** Pinned above the content. */
@@ -81,15 +81,7 @@ export const Screen = ({
             contentContainerStyle={contentStyles}
             keyboardShouldPersistTaps="handled"
             refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={isRefreshing}
-                  onRefresh={onRefresh}
-                  tintColor={colors.primary}
-                  colors={[colors.primary]}
-                  progressBackgroundColor={colors.surface}
-                />
-              )
+              onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
             }
           >
             {children}

@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
 import { SPACING } from '../theme/spacing';
@@ -57,6 +64,10 @@ export const TextField = ({
           maxFontSizeMultiplier={getMaxFontSizeMultiplier(fontScale)}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          // iOS scrolls a multiline field above the keyboard only when the field itself does not scroll.
+          scrollEnabled={
+            !inputProps.multiline || StyleSheet.flatten(style)?.maxHeight !== undefined
+          }
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

@@ -6,7 +6,7 @@ const DEFAULT_DURATION_MS = millisecondsInHour;
 const DEFAULT_TIME_STEP_MS = 15 * millisecondsInMinute;
 const MAX_DURATION_HOURS = 12;
 
-export interface SessionPeriod {
+export interface ManualSessionPeriod {
   startedAt: number;
   endedAt: number;
 }
@@ -14,24 +14,27 @@ export interface SessionPeriod {
 /** A session held without the guide, as the user enters it. */
 export interface ManualSession {
   clientAlias: string;
-  period: SessionPeriod;
+  period: ManualSessionPeriod;
   notes: string;
 }
 
 /** The hour before the last full quarter of an hour. */
-export const getDefaultPeriod = (now: number): SessionPeriod => {
+export const getDefaultPeriod = (now: number): ManualSessionPeriod => {
   const endedAt = now - (now % DEFAULT_TIME_STEP_MS);
   return { startedAt: endedAt - DEFAULT_DURATION_MS, endedAt };
 };
 
 /** Moves the start and keeps the length, as a calendar does. */
-export const movePeriod = (period: SessionPeriod, startedAt: number): SessionPeriod => ({
+export const movePeriod = (
+  period: ManualSessionPeriod,
+  startedAt: number
+): ManualSessionPeriod => ({
   startedAt,
   endedAt: startedAt + period.endedAt - period.startedAt,
 });
 
 export const getPeriodError = (
-  { startedAt, endedAt }: SessionPeriod,
+  { startedAt, endedAt }: ManualSessionPeriod,
   now: number
 ): string | undefined => {
   if (endedAt <= startedAt) return 'The session has to end after it starts.';

@@ -101,7 +101,7 @@ const planWeeklyReviews = (input: NotificationPlanInput): PlannedNotification[] 
       type: 'weeklyReview',
       deliverAt: addDays(monday, REVIEW_DAY_OFFSET).setHours(REVIEW_HOUR),
       isWallClockTime: true,
-      title: 'Your weekly review',
+      title: 'Your Sunday review',
       body: 'Take a few minutes to look back on your week.',
       target: { screen: 'WeeklyReview', weekStart: toDateKey(monday) },
     }));

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { ContentVisibilityContext } from '../components/ContentVisibilityContext';
+import { useHasOpenOverlay } from '../components/openOverlays';
 import { useServices } from '../hooks/useServices';
 
-/** Opens the screen of a tapped notification. Under the app lock, the tap waits in the notifier. */
+/** Opens the screen of a tapped notification. A tap waits for the app lock and any dialog. */
 export const NotificationRouter = (): null => {
   const { notifier } = useServices();
   const navigation = useNavigation();
   const isContentVisible = useContext(ContentVisibilityContext);
+  const hasOpenOverlay = useHasOpenOverlay();
 
   useEffect(() => {
-    if (!isContentVisible) return;
+    if (!isContentVisible || hasOpenOverlay) return;
 
     const openTappedScreen = (): void => {
       const target = notifier.takeTap();
@@ -31,7 +33,7 @@ export const NotificationRouter = (): null => {
 
     openTappedScreen();
     return notifier.subscribeToTaps(openTappedScreen);
-  }, [isContentVisible, navigation, notifier]);
+  }, [isContentVisible, hasOpenOverlay, navigation, notifier]);
 
   return null;
 };

@@ -1,9 +1,10 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { FlatList, type ListRenderItem, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import { CourseSwitcher } from '../../components/CourseSwitcher';
 import { EmptyState } from '../../components/EmptyState';
 import { FreshnessStrip } from '../../components/FreshnessStrip';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import type { Course } from '../../domain/course';
 import type { OutlineExpansion, OutlineRow } from '../../domain/courseOutline';
 import { buildOutlineRows } from '../../domain/courseOutline';
@@ -13,7 +14,6 @@ import { useCurrentLesson } from '../../hooks/useLessonProgress';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { SPACING } from '../../theme/spacing';
-import { useTheme } from '../../theme/useTheme';
 import { CourseSummaryCard } from './CourseSummaryCard';
 import { FoldedRow } from './FoldedRow';
 import { LessonRow } from './LessonRow';
@@ -27,7 +27,6 @@ interface CourseOutlineProps {
 
 export const CourseOutline = ({ course }: CourseOutlineProps): ReactElement => {
   const { catalog } = useAccount();
-  const { colors } = useTheme();
   const padding = useScreenPadding();
   const { fetchedAt, hasFailed } = useCourses();
   const { isRefreshing, onRefresh } = useRefreshControl(catalog.refreshLessons);
@@ -77,15 +76,7 @@ export const CourseOutline = ({ course }: CourseOutlineProps): ReactElement => {
       maxToRenderPerBatch={6}
       windowSize={5}
       contentContainerStyle={padding}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View style={styles.header}>
           <CourseSwitcher />

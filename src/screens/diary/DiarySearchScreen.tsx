@@ -1,11 +1,12 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { SearchHeader } from '../../components/SearchHeader';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { DiarySearchResults } from './DiarySearchResults';
 
 export const DiarySearchScreen = (): ReactElement => {
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useValueAfterPaint(query, '');
 
   return (
     <Screen

@@ -34,7 +34,7 @@ export const useDiaryRecords = (): DiaryRecordsState => {
       };
       const unsubscribers = DIARY_STORE_NAMES.map(name => stores[name].subscribe(refreshState));
       refreshState();
-      loadDiaryStores(stores);
+      void loadDiaryStores(stores);
       return () => unsubscribers.forEach(unsubscribe => unsubscribe());
     }, [stores])
   );

@@ -5,6 +5,7 @@ import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { useAccount } from '../../hooks/useAccount';
 import { useCourses } from '../../hooks/useCourses';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { ContinueCard } from './ContinueCard';
 import { HomeHeader } from './HomeHeader';
 import { NextEventCard } from './NextEventCard';
@@ -16,6 +17,8 @@ import { RunningSessionCard } from './RunningSessionCard';
 export const HomeScreen = (): ReactElement => {
   const { catalog, progressSync, schedule, podcast } = useAccount();
   const { fetchedAt, hasFailed } = useCourses();
+  // The cards below the continue card each read storage, which the first frame does not wait for.
+  const isPainted = useIsFirstFramePainted();
   const refreshControl = useRefreshControl(() =>
     Promise.all([
       catalog.courses.refresh(),
@@ -35,10 +38,14 @@ export const HomeScreen = (): ReactElement => {
       />
       <RunningSessionCard />
       <ContinueCard />
-      <QuestionCard />
-      <NextEventCard />
-      <RhythmCard />
-      <PodcastCard />
+      {isPainted && (
+        <>
+          <QuestionCard />
+          <NextEventCard />
+          <RhythmCard />
+          <PodcastCard />
+        </>
+      )}
     </Screen>
   );
 };

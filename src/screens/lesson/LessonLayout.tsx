@@ -1,11 +1,12 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Dimensions, type ScrollView, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { LessonLocation } from '../../domain/course';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { AttachmentList } from './AttachmentList';
@@ -31,15 +32,18 @@ export const LessonLayout = ({
   const lessonId = location.lesson.id;
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
+  const scrolledLessonId = useRef(lessonId);
   const isMotionReduced = useReducedMotion();
   // Read once: fullscreen rotates the window, and moving the player would remount it.
   const [isPlayerPinned] = useState(
     () => Dimensions.get('window').height >= MIN_PINNED_PLAYER_WINDOW_HEIGHT
   );
   // The frame is drawn first; the sections follow in an interruptible render.
-  const sectionLocation = useDeferredValue<LessonLocation | null>(location, null);
+  const sectionLocation = useValueAfterPaint<LessonLocation | null>(location, null);
 
   useEffect(() => {
+    if (lessonId === scrolledLessonId.current) return;
+    scrolledLessonId.current = lessonId;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [lessonId]);
 

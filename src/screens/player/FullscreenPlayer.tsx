@@ -1,22 +1,22 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useContext, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ContentVisibilityContext } from '../../components/ContentVisibilityContext';
+import { useStore } from 'zustand';
 import { Overlay } from '../../components/Overlay';
 import { useAccount } from '../../hooks/useAccount';
 import { runDetached } from '../../utils/runDetached';
 import { VideoStage } from './VideoStage';
 
 export const FullscreenPlayer = (): ReactElement => {
-  const { playback, services } = useAccount();
+  const { playback, services, appLock } = useAccount();
   const { orientationLock } = services;
-  const isContentVisible = useContext(ContentVisibilityContext);
+  const isLocked = useStore(appLock.state, state => state.isLocked);
 
   useEffect(() => {
-    if (!isContentVisible) return;
+    if (isLocked) return;
     runDetached('Locking to landscape', orientationLock.lock('landscape'));
     return () => runDetached('Locking to portrait', orientationLock.lock('portrait'));
-  }, [isContentVisible, orientationLock]);
+  }, [isLocked, orientationLock]);
 
   return (
     <Overlay isVisible label="Full-screen video" onClose={() => playback.setFullscreen(false)}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useLessonLocation } from '../../hooks/useCourses';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { holdsItem } from '../../services/playback/playbackState';
 import { createStyles } from '../../theme/createStyles';
 import { LessonPoster } from './LessonPoster';
@@ -29,12 +30,14 @@ export const LessonPlayer = ({
   const lesson = useLessonLocation(lessonId)?.lesson;
   const hasVideo = Boolean(lesson?.videoUrl);
   const isFocused = useIsFocused();
+  // The empty frame answers the tap; the controls and the source follow.
+  const isFramePainted = useIsFirstFramePainted();
   const isInPlayer = usePlayback(state => holdsItem(state, 'lesson', lessonId));
   const isFullscreen = usePlayback(state => state.isFullscreen);
 
   useEffect(() => {
-    if (hasVideo) playback.openLesson(lessonId, { startSec, shouldPlay });
-  }, [playback, hasVideo, lessonId, startSec, shouldPlay]);
+    if (hasVideo && isFramePainted) playback.openLesson(lessonId, { startSec, shouldPlay });
+  }, [playback, hasVideo, isFramePainted, lessonId, startSec, shouldPlay]);
 
   useEffect(() => () => playback.releaseLesson(lessonId), [playback, lessonId]);
 
@@ -55,9 +58,11 @@ export const LessonPlayer = ({
 
   return (
     <View role="group" aria-label="Video player" style={styles.frame}>
-      {!isInPlayer && <LessonPoster lesson={lesson} startSec={startSec} />}
+      {isFramePainted && !isInPlayer && <LessonPoster lesson={lesson} startSec={startSec} />}
       {/* Mounting the view again is what returns the picture to it on Android. */}
-      {isInPlayer && isFocused && !isFullscreen && <VideoStage isFullscreen={false} />}
+      {isFramePainted && isInPlayer && isFocused && !isFullscreen && (
+        <VideoStage isFullscreen={false} />
+      )}
     </View>
   );
 };

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import type { PodcastEpisode } from '../../domain/contentDocuments';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
@@ -10,7 +11,6 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { holdsItem } from '../../services/playback/playbackState';
 import { SPACING } from '../../theme/spacing';
-import { useTheme } from '../../theme/useTheme';
 import { EpisodeRow } from './EpisodeRow';
 import { FeaturedEpisode } from './FeaturedEpisode';
 
@@ -27,7 +27,6 @@ export const EpisodeList = ({
   notice,
 }: EpisodeListProps): ReactElement => {
   const { podcast } = useAccount();
-  const { colors } = useTheme();
   const padding = useScreenPadding();
   const now = useNow();
   const { isRefreshing, onRefresh } = useRefreshControl(podcast.refresh);
@@ -48,15 +47,7 @@ export const EpisodeList = ({
       initialNumToRender={5}
       windowSize={5}
       contentContainerStyle={[padding, styles.spaced]}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={
         <View style={styles.spaced}>
           {notice}

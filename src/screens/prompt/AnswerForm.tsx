@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
 import type { Prompt } from '../../domain/contentDocuments';
@@ -9,6 +9,7 @@ import type { AnswerChange } from '../../domain/promptAnswer';
 import { getTextLimitError } from '../../domain/textLimit';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
+import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
 import { runDetached } from '../../utils/runDetached';
 
@@ -26,6 +27,7 @@ export const AnswerForm = ({
   isCompact = false,
   onInteraction,
 }: AnswerFormProps): ReactElement => {
+  const styles = useStyles();
   const { schedule, stores, services } = useAccount();
   const answer = useRecordStore(stores.promptAnswers, state => state.records.get(prompt.id));
   const [textError, setTextError] = useState<string>();
@@ -80,11 +82,11 @@ export const AnswerForm = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isNarrow }) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
   choice: { flexGrow: 1 },
   // At most two fit in a row, so an even number of choices forms a grid.
-  pairedChoice: { minWidth: '45%' },
-  compactField: { minHeight: 50, maxHeight: 160 },
+  pairedChoice: isNarrow ? { minWidth: '45%' } : { flexBasis: '45%' },
+  compactField: { minHeight: 50 },
   field: { minHeight: 140, maxHeight: 240 },
-});
+}));

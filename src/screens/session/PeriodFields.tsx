@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Typography } from '../../components/Typography';
-import type { SessionPeriod } from '../../domain/manualSession';
+import type { ManualSessionPeriod } from '../../domain/manualSession';
 import { movePeriod } from '../../domain/manualSession';
 import { DateTimeField } from './DateTimeField';
 import { formatDuration } from './formatSession';
 
 interface PeriodFieldsProps {
-  value: SessionPeriod;
+  value: ManualSessionPeriod;
   error: string | undefined;
-  onChange: (value: SessionPeriod) => void;
+  onChange: (value: ManualSessionPeriod) => void;
 }
 
 export const PeriodFields = ({ value, error, onChange }: PeriodFieldsProps): ReactElement => (

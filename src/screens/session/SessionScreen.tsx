@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
@@ -24,8 +24,6 @@ export const SessionScreen = (): ReactElement => {
   const history = useSessionHistory();
   const refreshControl = useRefreshControl(() => sessionGuide.method.refresh());
   const [plannedMin, setPlannedMin] = useState(DEFAULT_PLANNED_MIN);
-  // The start card is drawn first, so that the tab answers a tap at once.
-  const isRestVisible = useDeferredValue(true, false);
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -60,8 +58,8 @@ export const SessionScreen = (): ReactElement => {
           onPlannedMinChange={setPlannedMin}
         />
       )}
-      {isRestVisible && <MethodOverview plannedMin={plannedMin} />}
-      {isRestVisible && <RecentSessions {...history} />}
+      <MethodOverview plannedMin={plannedMin} />
+      <RecentSessions {...history} />
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import type { NotificationType } from '../../domain/settings';
+import { useAccount } from '../../hooks/useAccount';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { NotificationPermissionRows } from './NotificationPermissionRows';
 import { ToggleRow } from './ToggleRow';
@@ -47,6 +48,12 @@ const ROWS: { type: NotificationType; icon: LucideIcon; title: string; descripti
 export const NotificationsGroup = (): ReactElement => {
   const notifyTypes = useSettings(settings => settings.notifyTypes);
   const changeSettings = useChangeSettings();
+  const { notifications } = useAccount();
+
+  const changeType = (type: NotificationType, isOn: boolean): void => {
+    changeSettings({ notifyTypes: { ...notifyTypes, [type]: isOn } });
+    if (isOn) void notifications.requestPermission();
+  };
 
   return (
     <>
@@ -57,9 +64,7 @@ export const NotificationsGroup = (): ReactElement => {
             key={type}
             {...row}
             value={notifyTypes[type]}
-            onValueChange={isOn =>
-              changeSettings({ notifyTypes: { ...notifyTypes, [type]: isOn } })
-            }
+            onValueChange={isOn => changeType(type, isOn)}
           />
         ))}
       </ListGroup>

@@ -31,7 +31,7 @@ const CHANNELS: Record<NotificationType, { name: string; importance: AndroidImpo
   morningPrompt: { name: 'Morning question', importance: AndroidImportance.DEFAULT },
   eveningPrompt: { name: 'Evening question', importance: AndroidImportance.DEFAULT },
   afterClassPrompt: { name: 'After-class question', importance: AndroidImportance.DEFAULT },
-  weeklyReview: { name: 'Weekly review', importance: AndroidImportance.DEFAULT },
+  weeklyReview: { name: 'Sunday review', importance: AndroidImportance.DEFAULT },
 };
 
 const buildTrigger = (notification: PlannedNotification): NotificationTriggerInput => {

@@ -1,5 +1,4 @@
 import type { AccountStores } from '../../store/createAccountStores';
-import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
 
 const PRELOAD_DELAY_MS = 500;
@@ -12,8 +11,9 @@ export const DIARY_STORE_NAMES = [
   'studyDays',
 ] as const;
 
-export const loadDiaryStores = (stores: AccountStores): void =>
-  runDetached('Loading the diary', Promise.all(DIARY_STORE_NAMES.map(name => stores[name].load())));
+/** Never rejects: each store reports a failed read in its status. */
+export const loadDiaryStores = (stores: AccountStores): Promise<unknown> =>
+  Promise.allSettled(DIARY_STORE_NAMES.map(name => stores[name].load()));
 
 /** Reads the diary's records after Home is drawn, so that the Diary tab opens without a wait. */
 export const preloadDiaryStores = ({ stores, lifecycle }: AccountContext): void => {
