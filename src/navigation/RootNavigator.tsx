@@ -39,7 +39,9 @@ export const RootNavigator = ({ initialRoutes }: RootNavigatorProps): ReactEleme
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Main" component={MainRoute} />
-{Object.entries(STACK_SCREEN_LOADERS).map(([name, loadScreen]) => (<Stack.Screen key={name} name={name as keyof StackParams} getComponent={loadScreen} />))}
+        {Object.entries(STACK_SCREEN_LOADERS).map(([name, loadScreen]) => (
+          <Stack.Screen key={name} name={name as keyof StackParams} getComponent={loadScreen} />
+        ))}
       </Stack.Navigator>
       {isReady && <NotificationRouter />}
       {isReady && <SealCelebration />}
