@@ -40,7 +40,9 @@ test('a moved event updates its reminder and its phone calendar entry', async ({
   await publishEvent({ ...event, startsAt, endsAt: undefined });
 
   await expect(page.getByText(/^Moved from .*15:00/)).toBeVisible();
-  await expect.poll(() => listReminderTimes(page)).toEqual([await getBrowserTime(page, 3, '16:00')]);
+  await expect
+    .poll(() => listReminderTimes(page))
+    .toEqual([await getBrowserTime(page, 3, '16:00')]);
   await expect
     .poll(() => page.evaluate(() => [...waymarkDevice.phoneCalendar.entries.values()]))
     .toMatchObject([{ startsAt }]);

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { openTab, setOffline, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
-import { readLocalRecords } from './support/localRecords';
+import { readLocalProgress } from './support/localRecords';
 import { createParticipant, readServerProgress, writeServerProgress } from './support/participants';
 import {
   getVideoPlayer,
@@ -54,7 +54,7 @@ test('acceptance 02: a lesson stopped at 12:34 resumes at 12:34', async ({ page 
 
 test('acceptance 03: progress saved offline reaches the server on reconnect', async ({ page }) => {
   const { uid } = await startAt(page, 100);
-  const readLocalRow = async () => (await readLocalRecords(page, uid, 'progress'))[LESSON_ID];
+  const readLocalRow = async () => (await readLocalProgress(page, uid))[LESSON_ID];
   await setOffline(page, true);
   const positionSec = await playAndPause(page, 102);
   await expect.poll(readLocalRow).toMatchObject({ positionSec, dirty: true });
@@ -69,7 +69,7 @@ test('the same second is there after a restart', async ({ page }) => {
   const { uid } = await startAt(page, 100);
   const positionSec = await playAndPause(page, 102);
   await expect
-    .poll(() => readLocalRecords(page, uid, 'progress'))
+    .poll(() => readLocalProgress(page, uid))
     .toMatchObject({ [LESSON_ID]: { positionSec } });
   await page.reload();
   await openLessonAt(page, positionSec);

@@ -6,7 +6,7 @@ import {
   setPromptResult,
   tapButton,
 } from '../support/appActions';
-import { writeLocalRecords } from '../support/localRecords';
+import { writeLocalProgress, writeLocalRecords } from '../support/localRecords';
 import { createParticipant } from '../support/participants';
 import { test } from './fixtures';
 
@@ -29,7 +29,7 @@ test('sign-out with unsynced progress', async ({ page, capture, launchApp }) => 
   const now = Date.now();
   await launchApp(participant);
   await setOffline(page, true);
-  await writeLocalRecords(page, participant.uid, 'progress', {
+  await writeLocalProgress(page, participant.uid, {
     'mastery-m1-l1': { positionSec: 300, completed: false, updatedAt: now, dirty: true },
   });
   await writeLocalRecords(page, participant.uid, 'diaryEntries', {

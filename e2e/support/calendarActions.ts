@@ -21,7 +21,11 @@ export const publishEvent = async ({
   const event = { runId, type: 'broadcast', title: 'Listening lab', ...fields };
   await getDemoAdmin()
     .firestore.doc(`events/${id}`)
-    .set({ ...event, startsAt: Timestamp.fromMillis(startsAt), endsAt: Timestamp.fromMillis(endsAt) });
+    .set({
+      ...event,
+      startsAt: Timestamp.fromMillis(startsAt),
+      endsAt: Timestamp.fromMillis(endsAt),
+    });
   return { id, startsAt, endsAt, ...event };
 };
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { createBucketedStorage } from '../../src/store/createBucketedStorage';
 import { encodeRecord } from '../../src/store/recordEncoding';
 
 /** Stores `recordsById` on the phone. The app reads them at sign-in or its next launch. */
@@ -28,3 +29,13 @@ export const readLocalRecords = (page: Page, uid, collection) =>
       entries.map(([key, value]) => [key.slice(prefix.length), JSON.parse(value).data])
     );
   }, `waymark/${uid}/${collection}/`);
+
+/** Replaces the stored progress rows that share a key with one of `rowsByLessonId`. */
+export const writeLocalProgress = (page: Page, uid, rowsByLessonId) =>
+  createBucketedStorage({
+    write: (collection, buckets) =>
+      writeLocalRecords(page, uid, collection, Object.fromEntries(buckets)),
+  }).write('progress', Object.entries(rowsByLessonId));
+
+export const readLocalProgress = async (page: Page, uid) =>
+  Object.fromEntries(Object.values(await readLocalRecords(page, uid, 'progress')).flat());

@@ -53,7 +53,13 @@ export const TimePickerSheet = ({
   return (
     <BottomSheet isVisible title={title} onClose={onCancel}>
       <View style={styles.picker}>
-        <timePicker.View {...options} value={value} is24Hour={is24Hour} isDark={isDark} onChange={setValue} />
+        <timePicker.View
+          {...options}
+          value={value}
+          is24Hour={is24Hour}
+          isDark={isDark}
+          onChange={setValue}
+        />
       </View>
       <Button label="Done" onPress={() => onConfirm(value)} />
     </BottomSheet>

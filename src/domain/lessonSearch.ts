@@ -50,7 +50,8 @@ export const createLessonSearchIndex = (lessons: Lesson[]): LessonSearchIndex =>
   /** One flag per lesson: 1 when its text contains `term`. */
   const findTextMatches = (term: string): Uint8Array => {
     // A single letter is in too many words, but a scan finds it near the start of each text.
-    if (term.length === 1) return Uint8Array.from(joinedWords, words => Number(words.includes(term)));
+    if (term.length === 1)
+      return Uint8Array.from(joinedWords, words => Number(words.includes(term)));
 
     const flags = new Uint8Array(entries.length);
     lessonIndexesByWord.forEach((lessonIndexes, word) => {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
-import { useAccount } from './useAccount';
 import { formatTimeOfDay } from '../utils/formatDates';
+import { useAccount } from './useAccount';
 
 /** Returns a formatter that follows the phone's 12- or 24-hour setting. */
 export const useFormatTime = (): ((time: number | Date) => string) => {

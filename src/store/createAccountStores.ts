@@ -15,6 +15,7 @@ import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
 import type { StudyDay } from '../domain/studyDay';
 import { studyDaySchema } from '../domain/studyDay';
 import type { AccountStorage } from './createAccountStorage';
+import { createBucketedStorage } from './createBucketedStorage';
 import type { RecordStore } from './createRecordStore';
 import { createRecordStore } from './createRecordStore';
 import type { ValueStore } from './createValueStore';
@@ -41,7 +42,7 @@ export interface AccountStores {
 export const createAccountStores = (storage: AccountStorage): AccountStores => ({
   settings: createValueStore(storage, 'settings', settingsSchema, DEFAULT_SETTINGS),
   liveSession: createValueStore(storage, 'liveSession', liveSessionSchema.nullable(), null),
-  progress: createRecordStore(storage, 'progress', lessonProgressSchema),
+  progress: createRecordStore(createBucketedStorage(storage), 'progress', lessonProgressSchema),
   studyDays: createRecordStore(storage, 'studyDays', studyDaySchema),
   promptAnswers: createRecordStore(storage, 'promptAnswers', promptAnswerSchema),
   diaryEntries: createRecordStore(storage, 'diaryEntries', diaryEntrySchema),

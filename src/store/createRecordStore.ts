@@ -5,6 +5,8 @@ import type { RecordSchema } from './recordEncoding';
 
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
+export type RecordStorage = Pick<AccountStorage, 'read' | 'write' | 'remove'>;
+
 export interface RecordStoreState<Data> {
   status: 'loading' | 'ready' | 'error';
   records: ReadonlyMap<string, Data>;
@@ -14,7 +16,7 @@ export interface RecordStoreState<Data> {
 type RecordUpdater<Data> = (previous: Data | undefined, id: string) => Data | undefined;
 
 /**
- * A collection in memory, with one storage key per record. A change to a loaded store shows at
+ * A collection in memory, stored record by record. A change to a loaded store shows at
  * once, and its promise rejects when the write fails. No change is made before a successful load.
  */
 export interface RecordStore<Data> extends ReadonlyStore<RecordStoreState<Data>> {
@@ -29,7 +31,7 @@ export interface RecordStore<Data> extends ReadonlyStore<RecordStoreState<Data>>
 
 /** With `fixedIds`, the store loads those ids without listing the storage's keys. */
 export const createRecordStore = <Data>(
-  storage: AccountStorage,
+  storage: RecordStorage,
   collection: string,
   schema: RecordSchema<Data>,
   fixedIds?: string[]

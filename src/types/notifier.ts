@@ -1,6 +1,6 @@
 import type { NotificationTarget, PlannedNotification } from '../domain/notification';
-import type { PermissionState } from './permission';
 import type { Unsubscribe } from './device';
+import type { PermissionState } from './permission';
 
 /** Local notifications. iOS keeps at most 64 pending. */
 export interface Notifier {

@@ -35,16 +35,18 @@ export const DeleteRecordButton = ({
         label={`Delete ${recordName}`}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        icon={Trash}
-        isDestructive
-        title={`Delete this ${recordName}?`}
-        message="It is stored only on this phone, so it can’t be brought back."
-        confirmLabel="Delete"
-        onConfirm={deleteRecord}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmDialog
+          isVisible
+          icon={Trash}
+          isDestructive
+          title={`Delete this ${recordName}?`}
+          message="It is stored only on this phone, so it can’t be brought back."
+          confirmLabel="Delete"
+          onConfirm={deleteRecord}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 };

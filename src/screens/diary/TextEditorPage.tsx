@@ -8,6 +8,7 @@ import { Typography } from '../../components/Typography';
 import { isBlankText } from '../../domain/textLimit';
 import { useAutosaveText } from '../../hooks/useAutosaveText';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
 import { FONT_FAMILIES, getMaxFontSizeMultiplier } from '../../theme/typography';
@@ -38,7 +39,9 @@ export const TextEditorPage = ({
   const bottomInset = useBottomInset();
   const { value, error, onChangeText } = useAutosaveText(initialText, onSave);
 
-  const actions = !isBlankText(value) && (
+  const isPainted = useIsFirstFramePainted();
+
+  const actions = isPainted && !isBlankText(value) && (
     <>
       <SaveStatus />
       <DeleteRecordButton recordName={recordName} onDelete={onDelete} />
