@@ -5,7 +5,7 @@ export const VIDEO_URL = 'https://media.example/lesson-1.mp4';
 /** Long enough for one lesson of the fake media server, with its attachments. */
 export const DOWNLOAD_DURATION_MS = 6_000;
 /** The fake media server has sent 40 % of a video. */
-export const PARTIAL_DURATION_MS = 2_000;
+const PARTIAL_DURATION_MS = 2_000;
 
 export const buildAttachment = (overrides = {}) => ({
   id: 'worksheet',

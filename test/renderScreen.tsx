@@ -6,9 +6,15 @@ import { createAccountManager } from '../src/services/account/createAccountManag
 import { createTestServices } from './createTestServices';
 import { flushPromises } from './openTestAccount';
 
+const FRAME_TIME_MS = 20;
 const TAB_NAMES = ['Home', 'Course', 'Calendar', 'Session', 'Diary'];
 
 export const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** A screen draws its frame first, then the rest, then what that reads from storage. */
+export const advanceFrames = async () => {
+  for (let index = 0; index < 3; index++) await advanceTime(FRAME_TIME_MS);
+};
 
 /**
  * Renders the signed-in app at the tab or stack screen `name`, after its first sync.
@@ -36,6 +42,6 @@ export const renderScreen = async (
       </AccountManagerContext>
     </ServicesContext>
   );
-  await advanceTime();
+  await advanceFrames();
   return { account, accountManager, services };
 };

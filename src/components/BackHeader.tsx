@@ -9,17 +9,15 @@ import { Typography } from './Typography';
 interface BackHeaderProps {
   title?: string;
   actions?: ReactNode;
-  /** Replaces the navigator's `goBack`. */
-  onBack?: () => void;
 }
 
 /** The compact header of a stack screen, for the `header` of `Screen`. */
-export const BackHeader = ({ title, actions, onBack }: BackHeaderProps): ReactElement => {
+export const BackHeader = ({ title, actions }: BackHeaderProps): ReactElement => {
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
-      <IconButton icon={ArrowLeft} label="Back" onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.title}>
         {title ? (
           <Typography role="heading" variant="section" numberOfLines={1}>

@@ -19,7 +19,6 @@ interface ChipProps {
   icon?: LucideIcon;
   /** Shows a legend dot of this color before the label. */
   dotColor?: ColorToken;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,7 +29,6 @@ export const Chip = ({
   role = 'checkbox',
   icon: Icon,
   dotColor,
-  isDisabled,
   style,
 }: ChipProps): ReactElement => {
   const { colors } = useTheme();
@@ -42,7 +40,6 @@ export const Chip = ({
       role={isSelected === undefined ? 'button' : role}
       aria-label={label}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.touchTarget, style]}
     >

@@ -19,8 +19,6 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   icon?: LucideIcon;
   isDestructive?: boolean;
-  /** Shows a spinner on the confirm button and blocks every way to cancel. */
-  isBusy?: boolean;
   isConfirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -36,7 +34,6 @@ export const ConfirmDialog = ({
   cancelLabel = 'Cancel',
   icon,
   isDestructive = false,
-  isBusy = false,
   isConfirmDisabled = false,
   onConfirm,
   onCancel,
@@ -45,12 +42,8 @@ export const ConfirmDialog = ({
   const { isNarrow } = useTheme();
   const styles = useStyles();
 
-  const cancelUnlessBusy = () => {
-    if (!isBusy) onCancel();
-  };
-
   return (
-    <Overlay isVisible={isVisible} label={title} onClose={cancelUnlessBusy}>
+    <Overlay isVisible={isVisible} label={title} onClose={onCancel}>
       <View style={styles.dialog}>
         <ScrollView
           tabIndex={0}
@@ -71,11 +64,10 @@ export const ConfirmDialog = ({
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            isLoading={isBusy}
             isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
-          <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
+          <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
         </View>
       </View>
     </Overlay>

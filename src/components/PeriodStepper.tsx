@@ -11,7 +11,6 @@ interface PeriodStepperProps {
   unit: 'week' | 'month';
   onPrevious: () => void;
   onNext: () => void;
-  isPreviousDisabled?: boolean;
   isNextDisabled?: boolean;
 }
 
@@ -20,16 +19,10 @@ export const PeriodStepper = ({
   unit,
   onPrevious,
   onNext,
-  isPreviousDisabled,
   isNextDisabled,
 }: PeriodStepperProps): ReactElement => (
   <View style={styles.stepper}>
-    <IconButton
-      icon={ChevronLeft}
-      label={`Previous ${unit}`}
-      isDisabled={isPreviousDisabled}
-      onPress={onPrevious}
-    />
+    <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={onPrevious} />
     <Typography aria-live="polite" variant="cardTitle" align="center" style={styles.label}>
       {label}
     </Typography>

@@ -12,7 +12,6 @@ interface ProgressRingProps {
   size?: number;
   strokeWidth?: number;
   color?: ColorToken;
-  trackColor?: ColorToken;
   /** Centered in the ring. */
   children?: ReactNode;
 }
@@ -23,7 +22,6 @@ export const ProgressRing = ({
   size = 64,
   strokeWidth = 6,
   color = 'primary',
-  trackColor = 'track',
   children,
 }: ProgressRingProps): ReactElement => {
   const { colors } = useTheme();
@@ -39,7 +37,7 @@ export const ProgressRing = ({
     >
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
         <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors[trackColor]} />
+          <Circle {...circleProps} stroke={colors.track} />
           {arcLength > 0 && (
             <Circle
               {...circleProps}

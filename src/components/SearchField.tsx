@@ -10,7 +10,6 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
-  placeholder?: string;
   autoFocus?: boolean;
 }
 
@@ -18,7 +17,6 @@ export const SearchField = ({
   label,
   value,
   onChangeText,
-  placeholder = label,
   autoFocus,
 }: SearchFieldProps): ReactElement => (
   <TextField
@@ -28,7 +26,7 @@ export const SearchField = ({
     icon={Search}
     value={value}
     onChangeText={onChangeText}
-    placeholder={placeholder}
+    placeholder={label}
     autoFocus={autoFocus}
     autoCapitalize="none"
     autoCorrect={false}

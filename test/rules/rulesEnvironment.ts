@@ -10,7 +10,7 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
 import { createTestProjectId } from '../createTestProjectId';
 
 /** Each name is also that user's uid. `member` is in run-a of course-a and owns the test rows. */
-export const ACTORS = [
+const ACTORS = [
   'member',
   'classmate',
   'otherRunMember',

@@ -1,18 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildEvent } from '../../../test/calendarBuilders';
 import { createTestServices } from '../../../test/createTestServices';
-import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 
 const renderEvent = async (overrides = {}) => {
   const services = createTestServices({ events: [buildEvent(overrides)] });
   await renderScreen('Event', { params: { eventId: 'event-1' }, services });
   return services;
-};
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 };
 
 test('Join opens the meeting link', async () => {

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 import { buildCourseDocument, buildLessonDocument } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 
 test('shows a completed lesson in its row and in the counts', async () => {
   const { account } = await renderScreen('Course');
@@ -16,8 +17,7 @@ test('shows a completed lesson in its row and in the counts', async () => {
 test('expands a module on a tap', async () => {
   await renderScreen('Course');
 
-  fireEvent.press(screen.getByRole('button', { name: /^Module 2:/, expanded: false }));
-  await advanceTime(100);
+  await pressButton(/^Module 2:/);
 
   expect(screen.getByText('Lesson title 3')).toBeVisible();
 });

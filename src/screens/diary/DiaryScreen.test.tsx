@@ -9,11 +9,7 @@ import {
   parseTime,
 } from '../../../test/diaryBuilders';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-};
+import { pressButton } from '../../../test/userActions';
 
 const typeText = async (label, text) => {
   fireEvent.changeText(screen.getByLabelText(label), text);

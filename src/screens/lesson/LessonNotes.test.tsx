@@ -3,6 +3,7 @@ import { buildLessonDocument } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { arrangeDiary, buildLessonNote } from '../../../test/diaryBuilders';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 
 const renderLesson = async (notes = [], services = createTestServices()) => {
   const params = { lessonId: 'lesson-1' };
@@ -58,7 +59,6 @@ test('lists only the notes of this lesson, in the order of the video', async () 
 test('deletes a note after a confirmation', async () => {
   const { account } = await renderLesson([buildLessonNote()]);
   fireEvent.press(screen.getByRole('button', { name: 'Delete note' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
-  await advanceTime();
+  await pressButton('Delete');
   expect(listNotes(account)).toEqual([]);
 });

@@ -1,17 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLessonDocument } from '../../../test/builders';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 
 const renderLesson = async (options = {}) => {
   const result = await renderScreen('Lesson', { params: { lessonId: 'lesson-1' }, ...options });
   await advanceTime(100);
   return result;
-};
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
-  await advanceTime(100);
 };
 
 test('"Mark complete" completes the lesson', async () => {

@@ -1,14 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 
 const renderLesson = (params = {}, arrange = undefined) =>
   renderScreen('Lesson', { params: { lessonId: 'lesson-1', ...params }, arrange });
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-};
 
 test('the controls hide after 3 s of playback and return on a tap', async () => {
   await renderLesson({ shouldPlay: true });

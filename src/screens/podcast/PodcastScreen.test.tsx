@@ -1,17 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildEpisode } from '../../../test/playbackFixture';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { pressButton } from '../../../test/userActions';
 
 const renderWithEpisodes = name =>
   renderScreen(name, {
     services: createTestServices({ podcastEpisodes: [buildEpisode(1), buildEpisode(2)] }),
   });
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-};
 
 test('the newest episode on Home is new until it is played', async () => {
   await renderWithEpisodes('Home');

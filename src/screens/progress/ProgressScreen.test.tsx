@@ -3,11 +3,7 @@ import { CAPTURED_URI } from '../../../test/createFakeViewCapture';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildRankingRow, buildTopRows } from '../../../test/progressBuilders';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
-
-const pressButton = async (name, container = screen) => {
-  fireEvent.press(container.getByRole('button', { name }));
-  await advanceTime();
-};
+import { pressButton } from '../../../test/userActions';
 
 it('opens a seal with the date it was earned', async () => {
   await renderScreen('Progress', {

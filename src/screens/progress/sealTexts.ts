@@ -31,7 +31,7 @@ export const SEAL_TEXTS: Record<SealKind, SealTexts> = {
   },
 };
 
-export const formatSealName = ({ kind, title }: SealIdentity): string =>
+const formatSealName = ({ kind, title }: SealIdentity): string =>
   `${SEAL_TEXTS[kind].name}: ${title}`;
 
 /** `Earned 4 Jan 2027`, or `2 of 4 lessons`. */

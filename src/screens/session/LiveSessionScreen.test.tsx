@@ -1,16 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
 import { buildLiveSession, MINUTE_MS } from '../../../test/sessionBuilders';
+import { pressButton } from '../../../test/userActions';
 
 const renderLiveSession = (overrides = {}) =>
   renderScreen('LiveSession', {
     arrange: ({ stores }) => stores.liveSession.set(buildLiveSession(overrides)),
   });
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-};
 
 test('overtime counts up in the same phase', async () => {
   await renderLiveSession({ phaseTimes: [598, 0, 0] });

@@ -3,12 +3,12 @@ import { TEST_USER } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
 import { buildCoachingSession } from '../../../test/sessionBuilders';
+import { pressButton } from '../../../test/userActions';
 
 test('starting a session pauses playback', async () => {
   const { account } = await renderScreen('Session');
   const pause = jest.spyOn(account.playback, 'pause');
-  fireEvent.press(screen.getByRole('button', { name: 'Start session' }));
-  await advanceTime();
+  await pressButton('Start session');
   expect(pause).toHaveBeenCalledTimes(1);
 });
 
@@ -17,8 +17,7 @@ test('a session can be timed when the method failed to load', async () => {
   services.content.fetchMethodPhases.mockRejectedValue(new Error('unavailable'));
   await renderScreen('Session', { services });
   expect(screen.getByText(/The method isn’t on this phone yet/)).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Start session' }));
-  await advanceTime();
+  await pressButton('Start session');
   expect(screen.getByText('Total 0:00 of 60 min')).toBeOnTheScreen();
 });
 

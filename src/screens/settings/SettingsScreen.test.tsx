@@ -1,10 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
-
-const pressButton = async name => {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-};
+import { pressButton } from '../../../test/userActions';
 
 const setSwitch = async (label, value) => {
   fireEvent(screen.getByLabelText(label), 'valueChange', value);

@@ -52,14 +52,14 @@ export const createAccountManager = (services: Services): AccountManager => {
   };
 
   /** Transitions run one at a time, so that two accounts are never open together. */
-  const enqueue = (transition: () => Promise<void>): Promise<void> =>
+  const enqueueTransition = (transition: () => Promise<void>): Promise<void> =>
     (lastTransition = lastTransition.then(transition).catch((error: unknown) => {
       logWarning('Account transition failed', error);
       unsubscribeFromAuth?.();
       changeState({ phase: 'storageFailure' });
     }));
 
-  const open = async (user: AuthUser): Promise<void> =>
+  const openUser = async (user: AuthUser): Promise<void> =>
     changeState({ phase: 'open', account: await openAccount(services, user) });
 
   const finishSignOut = async (uid: string, accountStorage: AccountStorage): Promise<void> => {
@@ -86,7 +86,7 @@ export const createAccountManager = (services: Services): AccountManager => {
       // On a full disk the user can still get in, and delete downloads to make room.
       const record = { ...user, isSigningOut: false };
       runDetached('Storing the active account', writeActiveAccount(storage, record));
-      await open(user);
+      await openUser(user);
     }
   };
 
@@ -94,9 +94,9 @@ export const createAccountManager = (services: Services): AccountManager => {
     stop();
     const active = await readActiveAccount(storage);
     if (!active) changeState({ phase: 'signedOut' });
-    else if (!active.isSigningOut) await open(active);
+    else if (!active.isSigningOut) await openUser(active);
     else await finishSignOut(active.uid, createAccountStorage(storage, active.uid));
-    unsubscribeFromAuth = auth.subscribe(() => void enqueue(followAuthUser));
+    unsubscribeFromAuth = auth.subscribe(() => void enqueueTransition(followAuthUser));
   };
 
   const signOut = async (): Promise<void> => {
@@ -113,8 +113,8 @@ export const createAccountManager = (services: Services): AccountManager => {
 
   return {
     state,
-    start: () => enqueue(restoreActiveAccount),
-    stop: () => void enqueue(async () => stop()),
-    signOut: () => enqueue(signOut),
+    start: () => enqueueTransition(restoreActiveAccount),
+    stop: () => void enqueueTransition(async () => stop()),
+    signOut: () => enqueueTransition(signOut),
   };
 };

@@ -51,7 +51,7 @@ export const createCachedResource = <Item>(
       (error: unknown) => logWarning(`Reading the "${name}" cache failed`, error)
     ));
 
-  const persist = (): void => {
+  const persistItems = (): void => {
     const { data: items, dataUpdatedAt: fetchedAt } = query.state;
     if (items) runDetached(`Caching "${name}"`, cache.write({ items, fetchedAt }));
   };
@@ -72,7 +72,7 @@ export const createCachedResource = <Item>(
         if (!lifecycle.isDisposed()) logWarning(`Fetching "${name}" failed`, error);
         return false;
       }
-      persist();
+      persistItems();
       return true;
     },
 
@@ -81,7 +81,7 @@ export const createCachedResource = <Item>(
       queryClient.setQueryData(queryKey, items);
       // setQueryData keeps the count, which `useResource` reports as a failure.
       query.setState({ fetchFailureCount: 0 });
-      persist();
+      persistItems();
     },
 
     subscribe: listener => {

@@ -29,7 +29,7 @@ export const createMediaPlayer = (): MediaPlayer => {
   // The hidden view would keep the screen on for audio too.
   player.keepScreenOnWhilePlaying = false;
 
-  const fail = (): void => {
+  const reportFailure = (): void => {
     phase = 'empty';
     events.emit({ type: 'failed' });
   };
@@ -65,7 +65,7 @@ export const createMediaPlayer = (): MediaPlayer => {
   };
 
   const finishLoadIfSettled = (): void => {
-    if (status === 'error') return fail();
+    if (status === 'error') return reportFailure();
     // Android is idle, and never ready, when the start position is past the end.
     if (status !== 'readyToPlay' && !(status === 'idle' && hasEnded)) return;
     phase = 'loaded';
@@ -97,7 +97,7 @@ export const createMediaPlayer = (): MediaPlayer => {
       await player.replaceAsync({ uri: url, metadata: { title, artist: subtitle } });
     } catch (error) {
       logWarning('Replacing the media source failed', error);
-      if (currentLoadId === loadId) fail();
+      if (currentLoadId === loadId) reportFailure();
       return;
     }
     if (currentLoadId !== loadId) return;
@@ -112,7 +112,7 @@ export const createMediaPlayer = (): MediaPlayer => {
     status = change.status;
     if (phase === 'preparing') finishLoadIfSettled();
     else if (phase !== 'loaded') return;
-    else if (status === 'error') fail();
+    else if (status === 'error') reportFailure();
     else if (status === 'loading') events.emit({ type: 'buffering' });
     else if (status === 'readyToPlay') events.emit({ type: 'buffered' });
   });
@@ -135,7 +135,7 @@ export const createMediaPlayer = (): MediaPlayer => {
     if (hasEnded) return;
     hasEnded = true;
     if (phase !== 'loaded') return;
-    if (player.duration - player.currentTime > POSITION_TOLERANCE_SEC) return fail();
+    if (player.duration - player.currentTime > POSITION_TOLERANCE_SEC) return reportFailure();
     events.emit({ type: 'ended' });
   });
 

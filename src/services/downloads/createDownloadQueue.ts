@@ -17,7 +17,7 @@ import { createMediaStore } from './createMediaStore';
 const MAX_CATALOG_AGE_MS = 60_000;
 
 export interface DownloadQueue
-  extends AttachmentOpener, Omit<DownloadRunner, 'schedule' | 'retryNow'> {
+  extends AttachmentOpener, Omit<DownloadRunner, 'scheduleDownloads' | 'retryNow'> {
   /** Keyed by lesson id. Change it only through this interface. */
   records: RecordStore<Download>;
   /** The combined size of the lessons' downloads, from the media server. */
@@ -82,7 +82,7 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
   const remove: DownloadQueue['remove'] = async lessonIds => {
     await records.load();
     const removals = [records.remove(...lessonIds), ...lessonIds.map(mediaStore.delete)];
-    runner.schedule();
+    runner.scheduleDownloads();
     await Promise.all(removals);
   };
 

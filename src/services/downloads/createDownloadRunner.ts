@@ -24,7 +24,7 @@ interface Attempt {
 /** Runs the pending downloads, and keeps each record's state in line with the connection. */
 export interface DownloadRunner {
   /** Starts and stops attempts after a change to the records. */
-  schedule(): void;
+  scheduleDownloads(): void;
   /** Also ends the delay of interrupted downloads. */
   retryNow(): void;
   isDownloading(): boolean;
@@ -84,7 +84,7 @@ export const createDownloadRunner = (
     return isUnchanged ? download : { ...download, state, waitReason };
   };
 
-  const schedule = (): void => {
+  const scheduleDownloads = (): void => {
     if (lifecycle.isDisposed() || records.getState().status !== 'ready') return;
     stopBlockedAttempts();
     const pending = [...records.getState().records]
@@ -101,7 +101,7 @@ export const createDownloadRunner = (
 
   const retryInterrupted = (): void => {
     interruptedIds.clear();
-    schedule();
+    scheduleDownloads();
   };
 
   const retryNow = (): void => {
@@ -153,7 +153,7 @@ export const createDownloadRunner = (
     attempts.delete(lessonId);
     if (lifecycle.isDisposed()) return;
     if (!attempt.isDiscarded) saveResult(lessonId, attempt, reason);
-    schedule();
+    scheduleDownloads();
   };
 
   const listWithProgress = (lessonIds: string[]): Download[] =>
@@ -165,21 +165,21 @@ export const createDownloadRunner = (
 
   lifecycle.onDispose(
     records.subscribe(({ status }, previous) => {
-      if (status !== previous.status) schedule();
+      if (status !== previous.status) scheduleDownloads();
     })
   );
   lifecycle.onForeground(retryNow);
-  lifecycle.onBackground(schedule);
+  lifecycle.onBackground(scheduleDownloads);
   lifecycle.onDispose(backoff.reset);
   lifecycle.onDispose(lifecycle.connectivity.subscribe(retryNow));
   lifecycle.onDispose(
     stores.settings.subscribe((settings, previous) => {
-      if (settings.wifiOnly !== previous.wifiOnly) schedule();
+      if (settings.wifiOnly !== previous.wifiOnly) scheduleDownloads();
     })
   );
 
   return {
-    schedule,
+    scheduleDownloads,
     retryNow,
     isDownloading: () => attempts.size > 0,
     subscribeToProgress: progressChanges.subscribe,

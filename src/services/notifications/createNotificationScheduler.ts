@@ -63,7 +63,7 @@ export const createNotificationScheduler = (
     return [...overdue, ...buildNotificationPlan(input)];
   };
 
-  const replan = async (): Promise<void> => {
+  const rebuildPlan = async (): Promise<void> => {
     isReplanQueued = false;
     if (lifecycle.isDisposed()) return;
     permission.setState(await notifier.getPermission());
@@ -75,7 +75,7 @@ export const createNotificationScheduler = (
   const requestReplan = (): void => {
     if (isReplanQueued) return;
     isReplanQueued = true;
-    runDetached('Notification planning', enqueue(replan));
+    runDetached('Notification planning', enqueue(rebuildPlan));
   };
 
   /** Compares the selection, since typing changes some of these stores on every keystroke. */

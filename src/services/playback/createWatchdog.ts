@@ -15,7 +15,7 @@ export const createWatchdog = (onTimeout: () => void): Watchdog => {
     clearTimeout(timer);
   };
 
-  const expire = (): void => {
+  const handleDeadline = (): void => {
     cancel();
     onTimeout();
   };
@@ -25,10 +25,10 @@ export const createWatchdog = (onTimeout: () => void): Watchdog => {
     start: timeoutMs => {
       cancel();
       deadline = Date.now() + timeoutMs;
-      timer = setTimeout(expire, timeoutMs);
+      timer = setTimeout(handleDeadline, timeoutMs);
     },
     checkDeadline: () => {
-      if (Date.now() >= deadline) expire();
+      if (Date.now() >= deadline) handleDeadline();
     },
   };
 };
