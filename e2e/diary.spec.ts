@@ -77,7 +77,7 @@ test('a debrief in the diary opens its session', async ({ page }) => {
   await tapButton(page, 'Back');
   await openTab(page, 'Diary');
   await tapButton(page, /To try: Wait longer/);
-  await expect(page.getByRole('heading', { name: 'Session summary' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Summary', exact: true })).toBeVisible();
 });
 
 test('a note under the video plays from the second at which it was written', async ({ page }) => {
