@@ -56,6 +56,8 @@ export const test = baseTest.extend({
   capture: ({ page, viewport }, provide, { project }) =>
     provide(async (name: string, { isFullHeight = false } = {}) => {
       if (isFullHeight) {
+        // A screen draws its frame first and its content after that.
+        await page.waitForTimeout(SETTLE_TIME_MS);
         const height = Math.min(viewport.height + (await measureOverflow(page)), 4000);
         await page.setViewportSize({ width: viewport.width, height });
         // react-native-web misses a color scheme change that arrives in the same frame as a resize.
