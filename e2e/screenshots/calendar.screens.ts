@@ -7,7 +7,8 @@ import { createParticipant } from '../support/participants';
 import { test } from './fixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
-const LONG_TITLE = 'Ethics clinic: confidentiality and boundaries when the employer pays the coaches';
+const LONG_TITLE =
+  'Ethics clinic: confidentiality and boundaries when the employer pays the coaches';
 
 const createDemoRunParticipant = () =>
   createParticipant({
@@ -137,7 +138,10 @@ test('notification permission in Settings', async ({ page, capture, launchApp })
   for (const permission of ['denied', 'granted']) {
     await page.evaluate(
       value =>
-        void Object.assign(waymarkDevice.notifier, { permission: value, hasExactAlarmSetting: true }),
+        void Object.assign(waymarkDevice.notifier, {
+          permission: value,
+          hasExactAlarmSetting: true,
+        }),
       permission
     );
     await setAppActivity(page, 'background');

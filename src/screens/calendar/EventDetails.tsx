@@ -15,6 +15,7 @@ import { formatDateTime } from '../../domain/eventText';
 import { parseMeetingUrl } from '../../domain/links';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { SPACING } from '../../theme/spacing';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventFacts } from './EventFacts';
@@ -26,6 +27,7 @@ interface EventDetailsProps {
 }
 
 export const EventDetails = ({ event }: EventDetailsProps): ReactElement => {
+  const isPainted = useIsFirstFramePainted();
   const is24Hour = useStore(useAccount().is24HourClock);
   const openUrl = useOpenUrl();
   const now = useNow();
@@ -61,7 +63,7 @@ export const EventDetails = ({ event }: EventDetailsProps): ReactElement => {
           <Typography selectable>{description}</Typography>
         </>
       ) : null}
-      {phase === 'upcoming' && <EventReminders event={event} now={now} />}
+      {phase === 'upcoming' && isPainted && <EventReminders event={event} now={now} />}
     </>
   );
 };
