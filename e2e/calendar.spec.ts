@@ -1,5 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
-import { openTab, setOffline, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import {
   getBrowserTime,
   listReminderTimes,
@@ -52,7 +52,7 @@ test('the calendar opens from the cache after an offline launch', async ({ page 
   await openNewEvent(page, '15:00');
   await setOffline(page, true);
 
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Calendar');
   await page.getByRole('radio', { name: 'List' }).click();
 
@@ -71,7 +71,7 @@ test('a question is answered from its notification and kept across a restart', a
 
   await simulateNotificationTap(page, target);
   await answerField.pressSequentially('A calm day');
-  await page.reload();
+  await restartApp(page);
   await simulateNotificationTap(page, target);
 
   await expect(page.getByRole('heading', { name: 'Question', exact: true })).toBeVisible();

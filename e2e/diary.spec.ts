@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { buildLessonNote } from '../test/diaryBuilders';
-import { openTab, setOffline, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
 import { writeDiaryEntry, writeLessonNote } from './support/diaryActions';
 import { readLocalRecords, writeLocalRecords } from './support/localRecords';
@@ -26,7 +26,7 @@ test('an entry typed in airplane mode is identical after an app kill', async ({ 
   await setOffline(page, true);
   await writeDiaryEntry(page, text);
   await expect.poll(() => listRecords(page, participant, 'diaryEntries')).toHaveLength(1);
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Diary');
   await tapButton(page, /Zażółć/);
   await expect(getTextbox(page, 'Diary entry')).toHaveValue(text);

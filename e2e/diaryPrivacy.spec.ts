@@ -1,6 +1,6 @@
 import { unescape } from 'node:querystring';
 import { expect, test } from '@playwright/test';
-import { openTab, setAppActivity, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, setAppActivity, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
 import { writeDiaryEntry, writeLessonNote } from './support/diaryActions';
 import { readLocalRecords } from './support/localRecords';
@@ -59,7 +59,7 @@ test('no private text is sent or logged while it is written and a sync runs', as
     .poll(() => readServerProgress(participant.uid, LESSON_ID))
     .toMatchObject({ completed: true });
   const purchasesResponse = page.waitForResponse(/\/purchases$/);
-  await page.reload();
+  await restartApp(page);
   await purchasesResponse;
   await openTab(page, 'Diary');
 

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { getDemoAdmin } from '../dev/server/adminApp';
-import { setOffline, signIn, tapButton } from './support/appActions';
+import { restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import { expandModule, openLesson } from './support/courseActions';
 import {
   damageVideos,
@@ -100,7 +100,7 @@ test('offline, a truncated download shows what to do', async ({ page }) => {
 test('a download that is killed at 40 % finishes after launch', async ({ page }) => {
   await downloadTo40Percent(page);
 
-  await page.reload();
+  await restartApp(page);
 
   await expectDownloadState(page, 'done');
 });
@@ -109,7 +109,7 @@ test.describe('after an offline launch, a downloaded lesson', () => {
   test.beforeEach(async ({ page }) => {
     await finishDownload(page, FULL_LESSON_TITLE);
     await setOffline(page, true);
-    await page.reload();
+    await restartApp(page);
   });
 
   test('plays from its file', async ({ page }) => {
@@ -150,7 +150,7 @@ test('the files of a training are deleted when access to it ends', async ({ page
   await finishDownload(page, VIDEO_LESSON.title);
 
   await getDemoAdmin().firestore.doc(`purchases/${participant.uid}`).set({ runIdsByCourseId: {} });
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText('No training yet')).toBeVisible();
   await expect

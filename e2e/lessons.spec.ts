@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openTab, setOffline, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
 import { readLocalRecords } from './support/localRecords';
 import { createParticipant, readServerProgress, writeServerProgress } from './support/participants';
@@ -37,7 +37,7 @@ test('search opens a lesson by its text after an offline launch', async ({ page 
     .poll(() => readLocalRecords(page, participant.uid, 'cacheIndexes'))
     .toHaveProperty('courses');
   await setOffline(page, true);
-  await page.reload();
+  await restartApp(page);
   await openTab(page, 'Course');
   await tapButton(page, 'Search lessons');
 

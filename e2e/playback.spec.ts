@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openTab, setOffline, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
 import { readLocalProgress } from './support/localRecords';
 import { createParticipant, readServerProgress, writeServerProgress } from './support/participants';
@@ -71,7 +71,7 @@ test('the same second is there after a restart', async ({ page }) => {
   await expect
     .poll(() => readLocalProgress(page, uid))
     .toMatchObject({ [LESSON_ID]: { positionSec } });
-  await page.reload();
+  await restartApp(page);
   await openLessonAt(page, positionSec);
 });
 

@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 import { getDemoAdmin } from '../dev/server/adminApp';
 import { buildSessionSeries } from '../test/progressBuilders';
-import { setOffline, signIn, tapButton } from './support/appActions';
+import { restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import { writeLocalSettings } from './support/localRecords';
 import { createParticipant, writeServerProgress } from './support/participants';
 import {
@@ -94,7 +94,7 @@ test('the image is the same in another theme and font scale', async ({ page }) =
   const defaultImage = await exportDeniedImage(page);
 
   await writeLocalSettings(page, participant.uid, { theme: 'dark', fontScale: 1.4 });
-  await page.reload();
+  await restartApp(page);
   await openProgress(page);
 
   expect((await exportDeniedImage(page)).equals(defaultImage)).toBe(true);
@@ -131,7 +131,7 @@ test.describe('hiding offline', () => {
   });
 
   test('is still pending after a restart', async ({ page }) => {
-    await page.reload();
+    await restartApp(page);
     await openProgress(page);
 
     await expect(getHideSwitch(page)).toBeChecked();

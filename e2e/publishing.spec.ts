@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { DEMO_PROJECT_ID } from '../dev/environment';
 import EXAMPLE_CONTENT from '../docs/example-content.json';
 import { runStaffCommand } from '../test/runStaffCommand';
-import { openTab, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, signIn, tapButton } from './support/appActions';
 import { openLesson } from './support/courseActions';
 import { readLocalRecords } from './support/localRecords';
 import { createParticipant, createUniqueId } from './support/participants';
@@ -73,7 +73,7 @@ test('a republished lesson replaces the cached one at the next launch', async ({
   await expect(page.getByText(LESSON.title)).toBeVisible();
 
   await publishCourse('A corrected title');
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText('A corrected title')).toBeVisible();
 });
@@ -87,7 +87,7 @@ test('a revoked course is gone and the diary is still there', async ({ page }) =
     .toContain(DIARY_TEXT);
 
   await changePurchase('purchase:revoke');
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByText('No training yet')).toBeVisible();
   await expect(page.getByText(LESSON.title)).toHaveCount(0);

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openTab, setOffline, signIn, tapButton } from './support/appActions';
+import { openTab, restartApp, setOffline, signIn, tapButton } from './support/appActions';
 import { readLocalRecords } from './support/localRecords';
 import { createParticipant } from './support/participants';
 import {
@@ -28,7 +28,7 @@ const readSessions = async (page, uid) =>
 
 test('acceptance 08: a 30-min guided session runs and is saved offline', async ({ page }) => {
   const { uid } = await signInAndGoOffline(page);
-  await page.reload();
+  await restartApp(page);
   await startSession(page, { plannedMin: 30 });
   await expect(page.getByText('How are you arriving today?')).toBeVisible();
 
@@ -54,7 +54,7 @@ test('a killed app reopens the session in the same phase', async ({ page }) => {
   await writeSessionNotes(page, 'Wants more time 🌿');
   await page.clock.fastForward('47:00');
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(page.getByRole('button', { name: /^Phase 2 of 6: Aim/ })).toBeVisible();
   await expect(page.getByText(/^Total 47:\d\d/)).toBeVisible();

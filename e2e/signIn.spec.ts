@@ -1,7 +1,14 @@
 import { expect, test } from '@playwright/test';
 import { DEMO_EMAILS } from '../dev/environment';
 import { getDemoAdmin } from '../dev/server/adminApp';
-import { openTab, setAppActivity, setOffline, signIn, submitSignIn } from './support/appActions';
+import {
+  openTab,
+  restartApp,
+  setAppActivity,
+  setOffline,
+  signIn,
+  submitSignIn,
+} from './support/appActions';
 import { createParticipant } from './support/participants';
 
 test('acceptance 01: an account without a training sees "No training yet"', async ({ page }) => {
@@ -43,7 +50,7 @@ test('an offline launch shows the cached course and its age', async ({ page }) =
   await signIn(page, await createParticipant());
 
   await setOffline(page, true);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText(/You’re offline\. Last updated today at/)).toBeVisible();
   await openTab(page, 'Course');
 

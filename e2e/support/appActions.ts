@@ -1,4 +1,5 @@
-import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+import { expect, type Page, type Route } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../dev/environment';
 import { PREVIEW_URL } from './baseConfig';
 
@@ -21,12 +22,24 @@ export const openTab = (page: Page, name: string) =>
 export const tapButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
 
-/** Airplane mode. The app's own files stay reachable, so `page.reload()` is an offline launch. */
+/** Kills and launches the app. A read waits for the writes that the app has already issued. */
+export const restartApp = async (page: Page) => {
+  await page.evaluate(() => waymarkDevice.storage.getAllKeys());
+  await page.reload();
+};
+
+const serveExportedFile = (route: Route) => {
+  const pathname = decodeURIComponent(new URL(route.request().url()).pathname);
+  const fileName = pathname === '/' ? 'index.html' : pathname;
+  return route.fulfill({ path: path.join(__dirname, '../../dev/dist', fileName) });
+};
+
+/** Airplane mode. The app's own files stay reachable, so `restartApp` is an offline launch. */
 export const setOffline = async (page: Page, isOffline: boolean) => {
   const appFiles = `${PREVIEW_URL}/**`;
   await page.unroute(appFiles);
   if (isOffline) {
-    await page.route(appFiles, async route => route.fulfill({ response: await route.fetch() }));
+    await page.route(appFiles, serveExportedFile);
   }
   await page.context().setOffline(isOffline);
 };
