@@ -8,12 +8,21 @@ let config;
 let android;
 let ios;
 
-beforeAll(() => {
-  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+const readCommandJson = (...args) => {
+  const output = execFileSync('npx', [...args, '--json'], {
     cwd: __dirname,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  config = JSON.parse(output.toString());
+  return JSON.parse(output.toString());
+};
+
+const listLinkedModules = platform =>
+  readCommandJson('expo-modules-autolinking', 'resolve', '--platform', platform).modules.map(
+    ({ packageName }) => packageName
+  );
+
+beforeAll(() => {
+  config = readCommandJson('expo', 'config', '--type', 'introspect');
   ({ android, ios } = config._internal.modResults);
 }, 120_000);
 
@@ -96,6 +105,10 @@ describe('Android', () => {
     }
   );
 
+  it('links the module that reports disconnected headphones', () => {
+    expect(listLinkedModules('android')).toContain('audio-output');
+  });
+
   it('disables over-the-air updates', () => {
     expect(getApplication()['meta-data']).toContainEqual({
       $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
@@ -119,6 +132,10 @@ describe('iOS', () => {
       NSFaceIDUsageDescription: expect.stringMatching(/^Waymark .*Face ID/),
       NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Waymark .*photos/),
     });
+  });
+
+  it('links the module that excludes downloads from backups', () => {
+    expect(listLinkedModules('apple')).toContain('backup-exclusion');
   });
 
   it('has no push entitlement', () => {

@@ -15,6 +15,8 @@ const createConfig = (resolvePath: (filePath: string) => string): ExpoConfig => 
   icon: resolvePath('assets/icon.png'),
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  // Android's native theme, which otherwise has Expo's dark blue.
+  primaryColor: LIGHT_COLORS.primary,
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,

@@ -4,6 +4,8 @@ import type { Attachment } from './contentDocuments';
 import type { Lesson } from './course';
 import { getFileExtension, sanitizeFileName } from './fileNames';
 
+/** Contains every downloaded file. Relative to the document directory. */
+export const MEDIA_DIRECTORY = 'media';
 export const MP4_HEADER_BYTE_COUNT = 8;
 /** Left free for the diary and the OS. */
 const RESERVED_BYTES = 50_000_000;
@@ -41,7 +43,8 @@ const hashText = (text: string): string => {
   return (hash >>> 0).toString(36);
 };
 
-export const getAccountDirectory = (uid: string): string => `media/${encodeURIComponent(uid)}`;
+export const getAccountDirectory = (uid: string): string =>
+  `${MEDIA_DIRECTORY}/${encodeURIComponent(uid)}`;
 
 export const getLessonDirectory = (uid: string, lessonId: string): string =>
   `${getAccountDirectory(uid)}/lessons/${encodeURIComponent(lessonId)}`;

@@ -12,6 +12,8 @@ export interface PlayerSource {
 export type PlayerEvent =
   | { type: 'loaded'; durationSec: number }
   | { type: 'playing' | 'paused' | 'buffering' | 'buffered' | 'ended' | 'failed' }
+  /** Headphones were disconnected, and the player would continue on the speaker. */
+  | { type: 'outputDisconnected' }
   /** Needs no JS timer. `positionSec` is undefined while the source loads or a seek is pending. */
   | { type: 'timeUpdate'; positionSec: number | undefined };
 

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { buildMediaBytes } from '../../../test/createFakeMediaFiles';
 import { createTestServices } from '../../../test/createTestServices';
@@ -6,6 +7,7 @@ import { Paths, phone, resetFileSystem } from '../../../test/fileSystemDouble';
 import { flushPromises, openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
 import { createMediaFiles } from './createMediaFiles';
 
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/fileSystemDouble'));
 
 const VIDEO = Buffer.from(buildMediaBytes(1000));
@@ -13,6 +15,7 @@ const RETRY_DELAY_MS = 2_000;
 const isAndroid = Platform.OS === 'android';
 
 let account;
+let excludedUrls;
 
 const getLastTask = () => phone.tasks.at(-1);
 
@@ -31,6 +34,8 @@ const readLocalVideo = async () =>
 
 beforeEach(async () => {
   resetFileSystem();
+  excludedUrls = [];
+  requireNativeModule.mockReturnValue({ excludeFromBackup: async url => excludedUrls.push(url) });
   const headers = new Headers({ 'Content-Range': 'bytes 0-0/1000', ETag: '"v1"' });
   globalThis.fetch = jest.fn(async () => ({ status: 206, headers }));
   account = await openTestAccount({ ...createTestServices(), mediaFiles: createMediaFiles() });
@@ -43,6 +48,13 @@ test('a finished transfer is verified and leaves only the video', async () => {
 
   expect(await readLocalVideo()).toEqual(VIDEO);
   expect(phone.files.size).toBe(1);
+});
+
+test('a downloaded video is in a directory that iOS excludes from backups', async () => {
+  await receiveBody(VIDEO);
+
+  const videoUrl = await account.downloads.resolveLocalUrl('lesson-1');
+  expect(excludedUrls.some(url => videoUrl.startsWith(`${url}/`))).toBe(!isAndroid);
 });
 
 test('with "Wi-Fi only", the transfer uses a foreground session', () => {

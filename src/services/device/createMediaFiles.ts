@@ -1,9 +1,23 @@
+import { requireNativeModule } from 'expo';
 import type { DownloadTaskOptions } from 'expo-file-system';
 import { Directory, DownloadTask, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { getAccountDirectory } from '../../domain/mediaFile';
+import { getAccountDirectory, MEDIA_DIRECTORY } from '../../domain/mediaFile';
 import type { MediaFiles } from '../../types/mediaStore';
+import { runDetached } from '../../utils/runDetached';
 import { fetchMediaHeaders, UNCOMPRESSED_HEADERS } from './fetchMediaHeaders';
+
+/** Implemented in modules/backup-exclusion, for iOS. Android's backups are disabled altogether. */
+interface BackupExclusionModule {
+  excludeFromBackup(url: string): Promise<void>;
+}
+
+const excludeMediaFromBackup = async (): Promise<void> => {
+  const directory = new Directory(Paths.document, MEDIA_DIRECTORY);
+  directory.create({ idempotent: true });
+  const backupExclusion = requireNativeModule<BackupExclusionModule>('BackupExclusion');
+  await backupExclusion.excludeFromBackup(directory.uri);
+};
 
 const getFile = (path: string): File => new File(Paths.document, path);
 
@@ -39,29 +53,33 @@ const startTransfer: MediaFiles['startTransfer'] = request => {
   };
 };
 
-export const createMediaFiles = (): MediaFiles => ({
-  resumeSource: Platform.OS === 'android' ? 'partialFile' : 'resumeData',
-  fetchHeaders: fetchMediaHeaders,
-  startTransfer,
-  deleteDirectory,
-  deleteAccountFiles: uid => deleteDirectory(getAccountDirectory(uid)),
-  getUrl: async path => getFile(path).uri,
-  // iOS can return null, although the type says number.
-  getAvailableBytes: () => Paths.availableDiskSpace ?? undefined,
-  moveFile: (sourcePath, destinationPath) =>
-    getFile(sourcePath).move(getFile(destinationPath), { overwrite: true }),
+export const createMediaFiles = (): MediaFiles => {
+  if (Platform.OS === 'ios') runDetached('Excluding media from backups', excludeMediaFromBackup());
 
-  getSize: async path => {
-    const file = getFile(path);
-    return file.exists ? file.size : undefined;
-  },
+  return {
+    resumeSource: Platform.OS === 'android' ? 'partialFile' : 'resumeData',
+    fetchHeaders: fetchMediaHeaders,
+    startTransfer,
+    deleteDirectory,
+    deleteAccountFiles: uid => deleteDirectory(getAccountDirectory(uid)),
+    getUrl: async path => getFile(path).uri,
+    // iOS can return null, although the type says number.
+    getAvailableBytes: () => Paths.availableDiskSpace ?? undefined,
+    moveFile: (sourcePath, destinationPath) =>
+      getFile(sourcePath).move(getFile(destinationPath), { overwrite: true }),
 
-  readFirstBytes: async (path, byteCount) => {
-    const handle = getFile(path).open(FileMode.ReadOnly);
-    try {
-      return handle.readBytes(byteCount);
-    } finally {
-      handle.close();
-    }
-  },
-});
+    getSize: async path => {
+      const file = getFile(path);
+      return file.exists ? file.size : undefined;
+    },
+
+    readFirstBytes: async (path, byteCount) => {
+      const handle = getFile(path).open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(byteCount);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+};

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 import { createTestServices } from '../../../test/createTestServices';
@@ -5,6 +6,7 @@ import { createVideoPlayerDouble } from '../../../test/createVideoPlayerDouble';
 import { flushPromises, openTestAccount } from '../../../test/openTestAccount';
 import { createMediaPlayer } from './createMediaPlayer';
 
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn(), VideoView: () => null }));
 
 const SOURCE = { url: 'https://media.example/a.mp4', title: 'Listening', subtitle: 'Module 2' };
@@ -12,6 +14,7 @@ const SOURCE = { url: 'https://media.example/a.mp4', title: 'Listening', subtitl
 let native;
 let player;
 let events;
+let disconnectOutput;
 
 const listEventTypes = () => events.map(event => event.type);
 const listPositions = () => events.flatMap(event => event.positionSec ?? []);
@@ -36,6 +39,11 @@ const playSource = async () => {
 beforeEach(() => {
   native = createVideoPlayerDouble(Platform.OS);
   createVideoPlayer.mockReturnValue(native);
+  // iOS pauses the native player itself, and Android only broadcasts the disconnection.
+  disconnectOutput = native.pause;
+  requireNativeModule.mockReturnValue({
+    addListener: (_eventName, listener) => (disconnectOutput = listener),
+  });
   player = createMediaPlayer();
   events = [];
   player.subscribe(event => events.push(event));
@@ -212,6 +220,12 @@ describe('a lesson that plays in the background', () => {
     native.setStatus('error');
     await finishLoading();
     expect(native).toMatchObject(expectedState);
+  });
+
+  test('pauses when the headphones are disconnected', () => {
+    disconnectOutput();
+    expect(native.playing).toBe(false);
+    expect(account.playback.isPlaying()).toBe(false);
   });
 
   test("ends Android's foreground service when nothing follows", async () => {

@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { createVideoPlayer, type VideoPlayerStatus, VideoView } from 'expo-video';
 import { createElement, memo } from 'react';
 import { Platform } from 'react-native';
@@ -9,6 +10,11 @@ import { runDetached } from '../../utils/runDetached';
 const TIME_UPDATE_INTERVAL_SEC = 0.5;
 const POSITION_TOLERANCE_SEC = 2;
 const MAX_STALE_UPDATE_COUNT = 4;
+
+/** Implemented in modules/audio-output, for Android. iOS pauses the player itself. */
+interface AudioOutputModule {
+  addListener(eventName: 'onDisconnect', listener: () => void): void;
+}
 
 export const createMediaPlayer = (): MediaPlayer => {
   const player = createVideoPlayer(null);
@@ -138,6 +144,12 @@ export const createMediaPlayer = (): MediaPlayer => {
     if (player.duration - player.currentTime > POSITION_TOLERANCE_SEC) return reportFailure();
     events.emit({ type: 'ended' });
   });
+
+  if (Platform.OS === 'android') {
+    requireNativeModule<AudioOutputModule>('AudioOutput').addListener('onDisconnect', () =>
+      events.emit({ type: 'outputDisconnected' })
+    );
+  }
 
   return {
     View: memo(function MediaPlayerView() {

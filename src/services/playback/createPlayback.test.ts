@@ -179,6 +179,14 @@ describe('the sleep timer', () => {
 });
 
 describe('playback stops', () => {
+  test('when the headphones are disconnected while the source loads', async () => {
+    player.hangingUrls.add(buildLessonDocument(1).videoUrl);
+    await fixture.playFrom(0);
+    player.emit({ type: 'outputDisconnected' });
+    player.emit({ type: 'loaded', durationSec: 900 });
+    expect(playback.isPlaying()).toBe(false);
+  });
+
   test('when the account closes', async () => {
     await fixture.playFrom(0);
     fixture.account.lifecycle.dispose();

@@ -161,6 +161,8 @@ export const createPlayerController = (
       case 'buffered':
         if (status === 'buffering') setState({ status: 'ready' });
         return;
+      case 'outputDisconnected':
+        return pause();
       case 'ended':
         return handleEnded();
       case 'failed':
