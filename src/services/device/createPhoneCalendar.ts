@@ -1,6 +1,6 @@
-import type { ExpoCalendar } from 'expo-calendar';
 import {
   EntityTypes,
+  ExpoCalendar,
   ExpoCalendarEvent,
   getCalendarPermissions,
   getCalendars,
@@ -8,6 +8,7 @@ import {
   listEvents,
   requestCalendarPermissions,
 } from 'expo-calendar';
+import { getEventAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import type { PhoneCalendar, PhoneCalendarEntry } from '../../types/phoneCalendar';
 import { toPermissionState } from './toPermissionState';
@@ -23,6 +24,27 @@ const isNotFoundError = (error: unknown): boolean =>
   error instanceof TypeError ||
   (error instanceof Error && 'code' in error && error.code === 'ERR_EVENT_NOT_FOUND');
 
+/**
+ * On iOS an event's `id` is its `calendarItemIdentifier`, but `ExpoCalendarEvent.get` looks up an
+ * `eventIdentifier`. The legacy getter takes the former. The legacy update is not used, because it
+ * resets the user's alerts.
+ */
+const findIosEvent = async (entryId: string): Promise<ExpoCalendarEvent | undefined> => {
+  const { calendarId, startDate, endDate } = await getEventAsync(entryId);
+  const calendar = await ExpoCalendar.get(calendarId);
+  const events = await calendar.listEvents(new Date(startDate), new Date(endDate));
+  return events.find(event => event.id === entryId);
+};
+
+const findEvent = async (entryId: string): Promise<ExpoCalendarEvent | undefined> => {
+  try {
+    return await (Platform.OS === 'ios' ? findIosEvent(entryId) : ExpoCalendarEvent.get(entryId));
+  } catch (error) {
+    if (isNotFoundError(error)) return undefined;
+    throw error;
+  }
+};
+
 const findWritableCalendar = async (): Promise<ExpoCalendar | undefined> => {
   const calendars = (await getCalendars(EntityTypes.EVENT)).filter(
     calendar => calendar.allowsModifications && calendar.isVisible !== false
@@ -35,15 +57,7 @@ export const createPhoneCalendar = (): PhoneCalendar => ({
   getPermission: async () => toPermissionState(await getCalendarPermissions()),
   requestPermission: async () => toPermissionState(await requestCalendarPermissions()),
 
-  hasEntry: async entryId => {
-    try {
-      await ExpoCalendarEvent.get(entryId);
-      return true;
-    } catch (error) {
-      if (isNotFoundError(error)) return false;
-      throw error;
-    }
-  },
+  hasEntry: async entryId => (await findEvent(entryId)) !== undefined,
 
   findEntryId: async ({ title, startsAt, endsAt }) => {
     const calendars = await getCalendars(EntityTypes.EVENT);
@@ -60,7 +74,8 @@ export const createPhoneCalendar = (): PhoneCalendar => ({
   },
 
   updateEntry: async (entryId, entry) => {
-    const event = await ExpoCalendarEvent.get(entryId);
+    const event = await findEvent(entryId);
+    if (!event) throw new Error(`No calendar entry has id "${entryId}"`);
     await event.update(toEventDetails(entry));
   },
 });
