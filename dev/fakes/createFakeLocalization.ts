@@ -6,8 +6,10 @@ export interface FakeLocalization extends Localization {
 }
 
 export const createFakeLocalization = (): FakeLocalization => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const localization: FakeLocalization = {
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    launchTimeZone: timeZone,
+    timeZone,
     is24Hour: true,
     getTimeZone: () => localization.timeZone,
     uses24HourClock: () => localization.is24Hour,

@@ -39,7 +39,9 @@ export interface KeepAwake {
 }
 
 export interface Localization {
-  /** The OS zone, which differs from the JS engine's after the user travels. */
+  /** The OS zone when the JS engine started. Hermes keeps it until a reload. */
+  launchTimeZone: string | null;
+  /** The current OS zone. */
   getTimeZone(): string | null;
   uses24HourClock(): boolean;
 }

@@ -1,4 +1,5 @@
 import { simulateForeground } from '../../../test/calendarBuilders';
+import { createTestServices } from '../../../test/createTestServices';
 import { openTestAccount } from '../../../test/openTestAccount';
 import { buildLiveSession } from '../../../test/sessionBuilders';
 
@@ -20,6 +21,15 @@ test('reloads once per change', async () => {
 
   simulateTravel(services);
   simulateForeground(services);
+
+  expect(services.reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('reloads at sign-in when the zone changed while signed out', async () => {
+  const services = createTestServices();
+  simulateTravel(services);
+
+  await openTestAccount(services);
 
   expect(services.reloadApp).toHaveBeenCalledTimes(1);
 });

@@ -3,19 +3,22 @@ import type { AccountContext } from '../account/createAccountContext';
 
 /**
  * Hermes keeps the time zone that it started in. After the OS zone changes, this reloads the app
- * on the first foreground at which no work and no unsaved change would be lost.
+ * at the first sign-in or foreground at which no work and no unsaved change would be lost.
  */
 export const watchTimeZone = (
   { services, storage, lifecycle }: AccountContext,
   isBusy: () => boolean
 ): void => {
-  let appliedTimeZone = services.localization.getTimeZone();
+  let appliedTimeZone = services.localization.launchTimeZone;
 
-  lifecycle.onForeground(() => {
+  const reloadIfZoneChanged = (): void => {
     const timeZone = services.localization.getTimeZone();
     if (timeZone === null || timeZone === appliedTimeZone) return;
     if (isBusy() || storage.writeStatus.getState().hasFailedWrites) return;
     appliedTimeZone = timeZone;
     runDetached('Reloading for the new time zone', services.reloadApp());
-  });
+  };
+
+  lifecycle.onStart(reloadIfZoneChanged);
+  lifecycle.onForeground(reloadIfZoneChanged);
 };
