@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { findPreviousAgreement } from '../../domain/clientAlias';
 import type { LiveSession, LiveTextField } from '../../domain/liveSession';
 import { getCurrentPhase } from '../../domain/liveSession';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { EndSessionDialog } from './EndSessionDialog';
 import { getSessionTitle } from './formatSession';
@@ -31,10 +32,10 @@ export const LiveSessionView = ({ session }: LiveSessionViewProps): ReactElement
   const [editedField, setEditedField] = useState<LiveTextField>();
   const [isEnding, setIsEnding] = useState(false);
   // The timers and the questions are drawn first.
-  const isRestVisible = useDeferredValue(true, false);
-  const previous = useMemo(
-    () => (isRestVisible ? findPreviousAgreement(sessions, clientAlias) : undefined),
-    [isRestVisible, sessions, clientAlias]
+  const isPainted = useIsFirstFramePainted();
+  const previousSession = useMemo(
+    () => (isPainted ? findPreviousAgreement(sessions, clientAlias) : undefined),
+    [isPainted, sessions, clientAlias]
   );
 
   useEffect(() => {
@@ -68,13 +69,13 @@ export const LiveSessionView = ({ session }: LiveSessionViewProps): ReactElement
       <PhaseSelector session={session} />
       <TimerPanel session={session} onOpenNotes={() => setEditedField('notes')} />
       <PhaseQuestions questions={getCurrentPhase(session).questions} />
-      {previous && phaseIndex === 0 && <PreviousAgreement session={previous} />}
-      {isRestVisible && <LiveTextRows session={session} onEdit={setEditedField} />}
+      {previousSession && phaseIndex === 0 && <PreviousAgreement session={previousSession} />}
+      {isPainted && <LiveTextRows session={session} onEdit={setEditedField} />}
       {editedField && (
         <LiveTextSheet
           field={editedField}
           initialText={session[editedField]}
-          previousGoal={previous?.goal}
+          previousGoal={previousSession?.goal}
           onClose={() => setEditedField(undefined)}
         />
       )}

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -10,6 +10,7 @@ import { showToast } from '../../components/showToast';
 import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { isGuidedSession } from '../../domain/coachingSession';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import type { ScreenProps } from '../../types/navigation';
 import { DebriefFields } from './DebriefFields';
 import { PhaseTimesChart } from './PhaseTimesChart';
@@ -25,7 +26,7 @@ export const SessionDetailScreen = ({
   const { coachingSessions } = useAccount().stores;
   const [isDeleting, setIsDeleting] = useState(false);
   // The text fields are below the fold, and follow the first frame.
-  const areFieldsVisible = useDeferredValue(true, false);
+  const isPainted = useIsFirstFramePainted();
 
   const deleteSession = (): void => {
     setIsDeleting(false);
@@ -61,7 +62,7 @@ export const SessionDetailScreen = ({
               <PhaseTimesChart phases={session.phases} phaseTimes={session.phaseTimes} />
             </>
           )}
-          {areFieldsVisible && (
+          {isPainted && (
             <>
               <SectionHeader title="Your record" />
               <StorageFailureStrip />

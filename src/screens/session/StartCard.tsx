@@ -34,7 +34,7 @@ export const StartCard = ({
   const { sessionGuide, playback } = useAccount();
   const { isLoading } = useMethod();
   const [clientAlias, setClientAlias] = useState('');
-  const previous = useMemo(
+  const previousSession = useMemo(
     () => findPreviousAgreement(sessions, clientAlias),
     [sessions, clientAlias]
   );
@@ -55,7 +55,7 @@ export const StartCard = ({
         message="Phases, questions and time, even offline."
       />
       <AliasField value={clientAlias} sessions={sessions} onChange={setClientAlias} />
-      {previous && <PreviousAgreement session={previous} />}
+      {previousSession && <PreviousAgreement session={previousSession} />}
       <DurationPicker value={plannedMin} onChange={onPlannedMinChange} />
       {thingToTry && (
         <ReminderPanel
