@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { listEventsFromDay } from '../../domain/calendarDays';
 import type { CalendarEvent } from '../../domain/calendarEvent';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
@@ -56,8 +57,7 @@ export const AgendaList = ({
       initialNumToRender={5}
       windowSize={5}
       contentContainerStyle={padding}
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={header}
       ListEmptyComponent={
         isFiltered ? (

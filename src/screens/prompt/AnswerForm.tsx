@@ -88,5 +88,5 @@ const useStyles = createStyles(({ isNarrow }) => ({
   // At most two fit in a row, so an even number of choices forms a grid.
   pairedChoice: isNarrow ? { minWidth: '45%' } : { flexBasis: '45%' },
   compactField: { minHeight: 50 },
-  field: { minHeight: 140, maxHeight: 240 },
+  field: { minHeight: 140 },
 }));
