@@ -57,14 +57,14 @@ export const summarizeDownloads = (downloads: (Download | undefined)[]): Downloa
   const existing = downloads.filter(download => download !== undefined);
   const doneCount = existing.filter(({ state }) => state === 'done').length;
   const missingCount = downloads.length - existing.length;
-  const leading = SUMMARY_PRECEDENCE.map(state =>
+  const representative = SUMMARY_PRECEDENCE.map(state =>
     existing.find(download => download.state === state)
   ).find(download => download !== undefined);
 
   return {
-    state: missingCount > 0 ? 'none' : (leading?.state ?? 'done'),
-    waitReason: leading?.waitReason,
-    failure: leading?.failure,
+    state: missingCount > 0 ? 'none' : (representative?.state ?? 'done'),
+    waitReason: representative?.waitReason,
+    failure: representative?.failure,
     bytesDone: sumBy(existing, download => download.bytesDone),
     bytesTotal: sumBy(existing, download => download.bytesTotal),
     doneCount,

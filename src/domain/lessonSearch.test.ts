@@ -42,11 +42,12 @@ test('a repeated search finds a text that was added in between', () => {
 
 test.each([
   ['## Heading', 'Heading'],
+  ['## Heading\r\n\r\nText', 'Heading · Text'],
   ['> - quoted item', 'quoted item'],
   ['1. **Bold** and _italic_ and `code`', 'Bold and italic and code'],
   ['file_name_here', 'file_name_here'],
   ['![A diagram](https://host.example/a.png)', 'A diagram'],
-  ['| a | b |\r\n| --- | :-: |\r\n| c | d |', 'a b c d'],
+  ['| a | b |\r\n| --- | :-: |\r\n| c | d |', 'a · b · c · d ·'],
   ['1\\. Not a list', '1. Not a list'],
 ])('stripMarkdown turns %j into %j', (markdown, expectedText) => {
   expect(stripMarkdown(markdown).replace(/\s+/g, ' ').trim()).toBe(expectedText);

@@ -15,22 +15,29 @@ export interface LessonSearchIndex {
 }
 
 const TABLE_OR_RULE_LINE_PATTERN = /^[ |:*_=`-]{3,}\r?$|^```.*/gm;
+const HEADING_BEFORE_TEXT_PATTERN = /^#{1,6} .*$(?=\s+\S)/gm;
+const ROW_START_PATTERN = /^\|/gm;
 const LINE_PREFIX_PATTERN = /^[ \t]*(?:(?:#{1,6}|[-*+]|\d+[.)]) +|> ?)+/gm;
 const LINK_PATTERN = /!?\[([^[\]]*)\]\([^()]*\)/g;
 const EMPHASIS_PATTERN = /([*~`]{1,3})([^\s*~`](?:[^*~`]*[^\s*~`])?)\1/g;
 const UNDERSCORE_EMPHASIS_PATTERN = /\b(_{1,3})([^\s_](?:[^_]*[^\s_])?)\1\b/g;
 const ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
 
-/** An approximation of the rendered text; parsing a whole catalog would take too long. */
+/**
+ * An approximation of the rendered text; parsing a whole catalog would take too long. A dot follows
+ * each heading and table cell, because an excerpt joins the lines.
+ */
 export const stripMarkdown = (markdown: string): string =>
   markdown
     .replace(TABLE_OR_RULE_LINE_PATTERN, '')
+    .replace(HEADING_BEFORE_TEXT_PATTERN, '$& ·')
     .replace(LINE_PREFIX_PATTERN, '')
     .replace(LINK_PATTERN, '$1')
     .replace(EMPHASIS_PATTERN, '$2')
     .replace(UNDERSCORE_EMPHASIS_PATTERN, '$2')
     .replace(ESCAPE_PATTERN, '$1')
-    .replaceAll('|', ' ');
+    .replace(ROW_START_PATTERN, '')
+    .replaceAll('|', ' · ');
 
 /**
  * An inverted index. A term has no whitespace, so it occurs in a text only inside one word, and a

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useAccount } from '../../hooks/useAccount';
 import { formatBytes } from '../../utils/formatBytes';
+import { formatCount } from '../../utils/formatText';
 import { runDownloadAction } from './runDownloadAction';
 
 interface DeleteDownloadsDialogProps {
@@ -15,11 +16,14 @@ export const DeleteDownloadsDialog = ({
   lessonIds,
   onClose,
 }: DeleteDownloadsDialogProps): ReactElement => {
-  const { downloads } = useAccount();
+  const { downloads, catalog } = useAccount();
   const [areDone] = useState(() =>
     lessonIds.every(lessonId => downloads.records.get(lessonId)?.state === 'done')
   );
-  const subject = lessonIds.length === 1 ? 'this download' : `${lessonIds.length} downloads`;
+  const lessons = lessonIds.map(lessonId => catalog.findLesson(lessonId)?.lesson);
+  const lessonTitle = lessons.length === 1 ? lessons[0]?.title : undefined;
+  const subject = lessonTitle ? 'this download' : formatCount(lessonIds.length, 'download');
+  const titleText = lessonTitle ? `“${lessonTitle}” will be removed from this phone. ` : '';
   const bytesDone = downloads.getBytesDone(lessonIds);
   const freedText = bytesDone > 0 ? `This frees ${formatBytes(bytesDone)}. ` : '';
 
@@ -29,7 +33,7 @@ export const DeleteDownloadsDialog = ({
       isDestructive
       icon={Trash}
       title={`${areDone ? 'Delete' : 'Cancel'} ${subject}?`}
-      message={`${freedText}Your progress and notes stay, and you can still watch online.`}
+      message={`${titleText}${freedText}Your progress and notes stay, and you can still watch online.`}
       confirmLabel={areDone ? 'Delete' : 'Cancel downloads'}
       cancelLabel="Keep"
       onCancel={onClose}

@@ -21,7 +21,7 @@ export const DownloadList = ({ records }: DownloadListProps): ReactElement => {
   const padding = useScreenPadding();
   const { items: courses = [] } = useCourses();
   const [idsToDelete, setIdsToDelete] = useState<string[]>();
-  const askToDeleteLesson = useCallback((lessonId: string) => setIdsToDelete([lessonId]), []);
+  const requestDeletion = useCallback((lessonId: string) => setIdsToDelete([lessonId]), []);
 
   const idsInQueueOrder = [...records]
     .sort(([, left], [, right]) => left.queueIndex - right.queueIndex)
@@ -64,7 +64,7 @@ export const DownloadList = ({ records }: DownloadListProps): ReactElement => {
         )}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <DownloadRow lessonId={item} onDelete={askToDeleteLesson} />
+            <DownloadRow lessonId={item} onDelete={requestDeletion} />
           </View>
         )}
       />

@@ -48,7 +48,7 @@ export const DownloadOffer = ({ title, lessonIds, onClose }: DownloadOfferProps)
     getWaitReason(connectionType, wifiOnly)
   );
   const override = waitReason && OVERRIDE_ACTIONS[waitReason];
-  const wait = waitReason && describeDownload({ state: 'waitingNetwork', waitReason });
+  const waitDescription = waitReason && describeDownload({ state: 'waitingNetwork', waitReason });
   const lessons = missingIds.flatMap(id => catalog.findLesson(id)?.lesson ?? []);
   const unknownSizeText = isLoading ? 'Checking…' : 'Not known yet';
   const waitingLabel = waitReason === 'offline' ? 'Download when online' : 'Download on Wi-Fi';
@@ -82,7 +82,9 @@ export const DownloadOffer = ({ title, lessonIds, onClose }: DownloadOfferProps)
       {!hasSpaceFor(sizeBytes ?? 0, availableBytes) && (
         <NoticeStrip tone="warning" message="Not enough space. Free some up on your phone first." />
       )}
-      {wait && <NoticeStrip icon={wait.icon} message={wait.explanation} />}
+      {waitDescription && (
+        <NoticeStrip icon={waitDescription.icon} message={waitDescription.explanation} />
+      )}
       <Button
         label={waitReason ? waitingLabel : 'Download now'}
         onPress={() => runDownloadAction(startDownloads())}

@@ -35,6 +35,14 @@ test('a running download shows its progress', async () => {
   expect(screen.getByRole('progressbar', { value: { now: 60 } })).toBeOnTheScreen();
 });
 
+test('the confirmation names the lesson to delete', async () => {
+  await renderScreen('Downloads', { arrange: downloadLessons });
+
+  await tapButton('Delete download: Lesson title 1');
+
+  expect(screen.getByText(/“Lesson title 1” will be removed/)).toBeOnTheScreen();
+});
+
 test('a confirmed deletion removes the row and the files', async () => {
   const { account } = await renderScreen('Downloads', { arrange: downloadLessons });
 

@@ -1,20 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
-import { RADII } from '../../theme/radii';
-import { SPACING } from '../../theme/spacing';
 import { DownloadList } from './DownloadList';
+import { DownloadsSkeleton } from './DownloadsSkeleton';
 import { runDownloadAction } from './runDownloadAction';
-
-const SKELETON_HEIGHTS = [144, 88, 88, 88];
 
 export const DownloadsScreen = (): ReactElement => {
   const navigation = useNavigation();
@@ -32,13 +27,7 @@ export const DownloadsScreen = (): ReactElement => {
 
   return (
     <Screen header={header}>
-      {status === 'loading' && (
-        <View role="progressbar" aria-label="Loading downloads" style={styles.skeleton}>
-          {SKELETON_HEIGHTS.map((height, index) => (
-            <Skeleton key={index} height={height} radius={RADII.card} />
-          ))}
-        </View>
-      )}
+      {status === 'loading' && <DownloadsSkeleton />}
       {status === 'error' && (
         <ReadErrorState
           subject="downloads"
@@ -57,5 +46,3 @@ export const DownloadsScreen = (): ReactElement => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });

@@ -16,9 +16,9 @@ export interface DownloadDescription {
   tone: Tone;
 }
 
-type Wording = Pick<DownloadDescription, 'label' | 'explanation'>;
+type DownloadText = Pick<DownloadDescription, 'label' | 'explanation'>;
 
-const WAITS: Record<WaitReason, Omit<DownloadDescription, 'tone'>> = {
+const WAIT_DESCRIPTIONS: Record<WaitReason, Omit<DownloadDescription, 'tone'>> = {
   offline: {
     label: 'Waiting for network',
     explanation: 'You’re offline. Downloads wait until you’re connected again.',
@@ -41,7 +41,7 @@ const WAITS: Record<WaitReason, Omit<DownloadDescription, 'tone'>> = {
   },
 };
 
-const FAILURES: Record<DownloadFailure, Wording> = {
+const FAILURE_DESCRIPTIONS: Record<DownloadFailure, DownloadText> = {
   noSpace: {
     label: 'Not enough space',
     explanation: 'Free up some space on your phone, then try again.',
@@ -62,36 +62,38 @@ const FAILURES: Record<DownloadFailure, Wording> = {
   unexpected: { label: 'Download failed', explanation: 'The files couldn’t be saved.' },
 };
 
-const OTHER_STATES: Record<'none' | 'queued' | 'downloading' | 'done', DownloadDescription> = {
-  none: { label: 'Download', explanation: '', icon: DownloadIcon, tone: 'neutral' },
-  queued: {
-    label: 'Queued',
-    explanation: 'Starts as soon as another download finishes.',
-    icon: Clock,
-    tone: 'neutral',
-  },
-  downloading: {
-    label: 'Downloading',
-    explanation: 'Keep Waymark open until it finishes.',
-    icon: DownloadIcon,
-    tone: 'primary',
-  },
-  done: {
-    label: 'Downloaded',
-    explanation: 'Saved on this phone, ready to study offline.',
-    icon: CircleArrowDown,
-    tone: 'success',
-  },
-};
+const STATE_DESCRIPTIONS: Record<'none' | 'queued' | 'downloading' | 'done', DownloadDescription> =
+  {
+    none: { label: 'Download', explanation: '', icon: DownloadIcon, tone: 'neutral' },
+    queued: {
+      label: 'Queued',
+      explanation: 'Starts as soon as another download finishes.',
+      icon: Clock,
+      tone: 'neutral',
+    },
+    downloading: {
+      label: 'Downloading',
+      explanation: 'Keep Waymark open until it finishes.',
+      icon: DownloadIcon,
+      tone: 'primary',
+    },
+    done: {
+      label: 'Downloaded',
+      explanation: 'Saved on this phone, ready to study offline.',
+      icon: CircleArrowDown,
+      tone: 'success',
+    },
+  };
 
 export const describeDownload = ({
   state,
   waitReason = 'offline',
   failure = 'unexpected',
 }: Pick<DownloadSummary, 'state' | 'waitReason' | 'failure'>): DownloadDescription => {
-  if (state === 'waitingNetwork') return { ...WAITS[waitReason], tone: 'warning' };
-  if (state === 'failed') return { ...FAILURES[failure], icon: CircleAlert, tone: 'danger' };
-  return OTHER_STATES[state];
+  if (state === 'waitingNetwork') return { ...WAIT_DESCRIPTIONS[waitReason], tone: 'warning' };
+  if (state === 'failed')
+    return { ...FAILURE_DESCRIPTIONS[failure], icon: CircleAlert, tone: 'danger' };
+  return STATE_DESCRIPTIONS[state];
 };
 
 export const OVERRIDE_ACTIONS: Partial<Record<WaitReason, { label: string; icon: LucideIcon }>> = {

@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../components/Button';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { Skeleton } from '../../components/Skeleton';
@@ -13,6 +13,7 @@ import { listLessonNotes } from '../../domain/lessonNote';
 import { useAccount } from '../../hooks/useAccount';
 import { useLessonLocation } from '../../hooks/useCourses';
 import { useRecordStore } from '../../hooks/useRecordStore';
+import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import { createRecordId } from '../../utils/createRecordId';
@@ -26,6 +27,7 @@ interface LessonNotesProps {
 
 export const LessonNotes = ({ lessonId }: LessonNotesProps): ReactElement | null => {
   const { stores, playback } = useAccount();
+  const styles = useStyles();
   const lesson = useLessonLocation(lessonId)?.lesson;
   const status = useRecordStore(stores.lessonNotes, state => state.status);
   const notes = useRecordStore(
@@ -91,8 +93,13 @@ export const LessonNotes = ({ lessonId }: LessonNotesProps): ReactElement | null
   );
 };
 
-const styles = StyleSheet.create({
-  section: { gap: SPACING.md },
+const useStyles = createStyles(({ colors }) => ({
+  section: {
+    gap: SPACING.md,
+    paddingTop: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -101,4 +108,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-});
+}));

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Overlay } from '../../components/Overlay';
 import { useAccount } from '../../hooks/useAccount';
 import { runDetached } from '../../utils/runDetached';
-import { VideoStage } from './VideoStage';
+import { VideoSurface } from './VideoSurface';
 
 export const FullscreenPlayer = (): ReactElement => {
   const { playback, services, appLock } = useAccount();
@@ -22,7 +22,7 @@ export const FullscreenPlayer = (): ReactElement => {
     <Overlay isVisible label="Full-screen video" onClose={() => playback.setFullscreen(false)}>
       <StatusBar hidden />
       <View role="group" aria-label="Video player" style={StyleSheet.absoluteFill}>
-        <VideoStage isFullscreen />
+        <VideoSurface isFullscreen />
       </View>
     </Overlay>
   );

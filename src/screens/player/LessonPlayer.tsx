@@ -5,10 +5,10 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLessonLocation } from '../../hooks/useCourses';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
-import { holdsItem } from '../../services/playback/playbackState';
+import { isCurrentItem } from '../../services/playback/playbackState';
 import { createStyles } from '../../theme/createStyles';
 import { LessonPoster } from './LessonPoster';
-import { VideoStage } from './VideoStage';
+import { VideoSurface } from './VideoSurface';
 
 interface LessonPlayerProps {
   lessonId: string;
@@ -32,7 +32,7 @@ export const LessonPlayer = ({
   const isFocused = useIsFocused();
   // The empty frame answers the tap; the controls and the source follow.
   const isFramePainted = useIsFirstFramePainted();
-  const isInPlayer = usePlayback(state => holdsItem(state, 'lesson', lessonId));
+  const isInPlayer = usePlayback(state => isCurrentItem(state, 'lesson', lessonId));
   const isFullscreen = usePlayback(state => state.isFullscreen);
 
   useEffect(() => {
@@ -61,7 +61,7 @@ export const LessonPlayer = ({
       {isFramePainted && !isInPlayer && <LessonPoster lesson={lesson} startSec={startSec} />}
       {/* Mounting the view again is what returns the picture to it on Android. */}
       {isFramePainted && isInPlayer && isFocused && !isFullscreen && (
-        <VideoStage isFullscreen={false} />
+        <VideoSurface isFullscreen={false} />
       )}
     </View>
   );

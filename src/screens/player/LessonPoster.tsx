@@ -1,7 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GradientView } from '../../components/GradientView';
 import { IconButton } from '../../components/IconButton';
 import { RidgeArtwork } from '../../components/RidgeArtwork';
@@ -35,8 +35,11 @@ export const LessonPoster = ({ lesson, startSec }: LessonPosterProps): ReactElem
 
   return (
     <GradientView style={styles.poster}>
-      <RidgeArtwork seed={lesson.courseId} />
       <View style={styles.start}>
+        <View style={styles.artwork}>
+          <RidgeArtwork seed={lesson.courseId} />
+        </View>
+        <View style={styles.overlay} />
         <PlayButton
           appearance="video"
           size={56}
@@ -74,8 +77,10 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    backgroundColor: colors.videoOverlay,
   },
+  // The artwork's own ratio, so that its sides are not cropped.
+  artwork: { position: 'absolute', bottom: 0, width: '100%', aspectRatio: 3 },
+  overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.videoOverlay },
   nowPlaying: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -23,7 +23,7 @@ export const VideoOverlay = ({ isFullscreen }: VideoOverlayProps): ReactElement 
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const title = usePlayback(state => state.item?.title);
-  const { isVisible, show, hide, setHeld } = useControlsVisibility();
+  const { isVisible, show, hide, setIsInteracting } = useControlsVisibility();
 
   if (!isVisible) {
     return (
@@ -55,11 +55,11 @@ export const VideoOverlay = ({ isFullscreen }: VideoOverlayProps): ReactElement 
           <PlayerLabel variant="cardTitle" color="onVideo" style={styles.title}>
             {isFullscreen && title}
           </PlayerLabel>
-          <PlaybackOptions appearance="video" onSheetChange={setHeld} />
+          <PlaybackOptions appearance="video" onSheetChange={setIsInteracting} />
         </View>
         <TransportButtons appearance="video" />
         <View style={styles.row}>
-          <SeekBar appearance="video" onDragChange={setHeld} />
+          <SeekBar appearance="video" onDragChange={setIsInteracting} />
           <IconButton
             icon={isFullscreen ? Minimize : Maximize}
             iconSize={20}

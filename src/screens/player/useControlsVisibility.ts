@@ -12,7 +12,7 @@ interface ControlsVisibility {
   show(): void;
   hide(): void;
   /** Keeps the controls visible during a drag, or while a sheet is open. */
-  setHeld(isHeld: boolean): void;
+  setIsInteracting(isInteracting: boolean): void;
 }
 
 const useIsScreenReaderEnabled = (): boolean => {
@@ -32,11 +32,11 @@ export const useControlsVisibility = (): ControlsVisibility => {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isPlaying = usePlayback(state => state.isPlaying);
   const isWaiting = usePlayback(isWaitingForMedia);
-  const [isHeld, setHeld] = useState(false);
+  const [isInteracting, setIsInteracting] = useState(false);
   // Each new object restarts the delay. A change of `isPlaying` shows the controls.
   const [request, setRequest] = useState({ isVisible: true, isPlaying });
   if (request.isPlaying !== isPlaying) setRequest({ isVisible: true, isPlaying });
-  const isPinned = isScreenReaderEnabled || isHeld || isWaiting;
+  const isPinned = isScreenReaderEnabled || isInteracting || isWaiting;
 
   useEffect(() => {
     if (!request.isVisible || !request.isPlaying || isPinned) return;
@@ -48,6 +48,6 @@ export const useControlsVisibility = (): ControlsVisibility => {
     isVisible: request.isVisible || isPinned,
     show: () => setRequest({ isVisible: true, isPlaying }),
     hide: () => setRequest({ isVisible: false, isPlaying }),
-    setHeld,
+    setIsInteracting,
   };
 };

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
-import { holdsItem } from '../../services/playback/playbackState';
+import { isCurrentItem } from '../../services/playback/playbackState';
 import { SPACING } from '../../theme/spacing';
 import { EpisodeRow } from './EpisodeRow';
 import { FeaturedEpisode } from './FeaturedEpisode';
@@ -32,7 +32,7 @@ export const EpisodeList = ({
   const { isRefreshing, onRefresh } = useRefreshControl(podcast.refresh);
   const listRef = useRef<FlatList<PodcastEpisode>>(null);
   const featuredEpisode = usePlayback(
-    state => episodes.find(({ id }) => holdsItem(state, 'episode', id)) ?? newestEpisode
+    state => episodes.find(({ id }) => isCurrentItem(state, 'episode', id)) ?? newestEpisode
   );
   const otherEpisodes = episodes.filter(episode => episode !== featuredEpisode);
 

@@ -5,7 +5,7 @@ import { Typography } from '../../components/Typography';
 import type { PodcastEpisode } from '../../domain/contentDocuments';
 import { useAccount } from '../../hooks/useAccount';
 import { usePlayback } from '../../hooks/usePlayback';
-import { holdsItem, isWaitingForMedia } from '../../services/playback/playbackState';
+import { isCurrentItem, isWaitingForMedia } from '../../services/playback/playbackState';
 import { SPACING } from '../../theme/spacing';
 import { PlayButton } from '../player/PlayButton';
 import { useEpisodeStatus } from './useEpisodeStatus';
@@ -20,7 +20,7 @@ export const EpisodeRow = ({ episode, now, artwork }: EpisodeRowProps): ReactEle
   const { playback } = useAccount();
   const { isNew, detail } = useEpisodeStatus(episode, now);
   const isPlaying = usePlayback(
-    state => state.isPlaying && holdsItem(state, 'episode', episode.id)
+    state => state.isPlaying && isCurrentItem(state, 'episode', episode.id)
   );
   const isWaiting = usePlayback(state => isPlaying && isWaitingForMedia(state));
 

@@ -8,7 +8,7 @@ import { Typography } from '../../components/Typography';
 import type { PodcastEpisode } from '../../domain/contentDocuments';
 import { useAccount } from '../../hooks/useAccount';
 import { usePlayback } from '../../hooks/usePlayback';
-import { holdsItem } from '../../services/playback/playbackState';
+import { isCurrentItem } from '../../services/playback/playbackState';
 import { SPACING } from '../../theme/spacing';
 import { getFailureMessage } from '../player/failureMessages';
 import { PlaybackOptions } from '../player/PlaybackOptions';
@@ -25,7 +25,7 @@ interface FeaturedEpisodeProps {
 export const FeaturedEpisode = ({ episode, now }: FeaturedEpisodeProps): ReactElement => {
   const { playback } = useAccount();
   const { isNew, detail } = useEpisodeStatus(episode, now);
-  const isInPlayer = usePlayback(state => holdsItem(state, 'episode', episode.id));
+  const isInPlayer = usePlayback(state => isCurrentItem(state, 'episode', episode.id));
   const isOffline = usePlayback(state => state.status === 'offline');
   const failureMessage = usePlayback(getFailureMessage);
 

@@ -115,7 +115,7 @@ describe('a damaged video', () => {
   });
 
   test('that the player reports is withheld and waits for a retry', async () => {
-    account.downloads.reportBrokenFile('lesson-1');
+    account.downloads.reportDamagedFile('lesson-1');
     await finishDownloads();
 
     expect(await account.downloads.resolveLocalUrl('lesson-1')).toBeUndefined();
@@ -123,7 +123,7 @@ describe('a damaged video', () => {
   });
 
   test('that the player reports is still offered offline', async () => {
-    account.downloads.reportBrokenFile('lesson-1');
+    account.downloads.reportDamagedFile('lesson-1');
 
     await changeConnection(account, 'none');
 
@@ -132,7 +132,7 @@ describe('a damaged video', () => {
 
   test('that the player reports is replaced by a retry', async () => {
     await mediaFiles.damageVideos('scramble');
-    account.downloads.reportBrokenFile('lesson-1');
+    account.downloads.reportDamagedFile('lesson-1');
     await flushPromises();
 
     await downloadLessons(account);

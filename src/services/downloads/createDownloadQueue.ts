@@ -31,7 +31,7 @@ export interface DownloadQueue
   /** The URL of the lesson's verified local video, or undefined without one. Never rejects. */
   resolveLocalUrl(lessonId: string): Promise<string | undefined>;
   /** The player could not play the local video. */
-  reportBrokenFile(lessonId: string): void;
+  reportDamagedFile(lessonId: string): void;
   /** The local copy of an image in the lesson's text, or undefined when there is none. */
   resolveImageUrl(lessonId: string, imageUrl: string): Promise<string | undefined>;
   countDownloads(): Promise<number>;
@@ -89,7 +89,7 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
   const removeInaccessibleDownloads = async (): Promise<void> =>
     remove((await loadLessonIds()).filter(lessonId => !catalog.findLesson(lessonId)));
 
-  const followCatalogChange = async (): Promise<void> => {
+  const syncWithCatalog = async (): Promise<void> => {
     await removeInaccessibleDownloads();
     for (const lessonId of await loadLessonIds()) {
       if (lifecycle.isDisposed() || (await mediaStore.isCurrent(lessonId))) continue;
@@ -130,7 +130,7 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
   lifecycle.onStart(() => runDetached('Restoring downloads', restoreQueue()));
   // The list changes only when a refresh succeeds.
   lifecycle.onDispose(
-    catalog.courses.subscribe(() => runDetached('Updating downloads', followCatalogChange()))
+    catalog.courses.subscribe(() => runDetached('Updating downloads', syncWithCatalog()))
   );
 
   return {
@@ -144,7 +144,7 @@ export const createDownloadQueue = (context: AccountContext, catalog: Catalog): 
     subscribeToProgress: runner.subscribeToProgress,
     countDownloads: async () => (await loadLessonIds()).length,
     resolveLocalUrl: lessonId => resolveLocalUrl(lessonId).catch(ignoreReadFailure),
-    reportBrokenFile: lessonId =>
+    reportDamagedFile: lessonId =>
       runDetached('Marking a video as damaged', markVideoDamaged(lessonId)),
 
     resolveImageUrl: (lessonId, imageUrl) =>

@@ -161,6 +161,39 @@ describe('at the end of a lesson', () => {
   });
 });
 
+describe('skipping to the next lesson', () => {
+  const skipToNextLesson = async () => {
+    playback.skipToNextLesson('lesson-1');
+    await flushPromises();
+  };
+
+  test('continues playback there', async () => {
+    await fixture.playFrom(100);
+    await skipToNextLesson();
+    expect(fixture.getState()).toMatchObject({ item: { id: 'lesson-2' }, isPlaying: true });
+  });
+
+  test('pauses when the next lesson has no video', async () => {
+    const reading = buildLessonDocument(2, { videoUrl: undefined });
+    await createFixture({ lessons: [buildLessonDocument(1), reading] });
+    await fixture.playFrom(100);
+    await skipToNextLesson();
+    expect(player.isPlaying).toBe(false);
+  });
+
+  test('does not start a paused player', async () => {
+    await fixture.openLesson();
+    await skipToNextLesson();
+    expect(player.isPlaying).toBe(false);
+  });
+
+  test('does not interrupt a podcast episode', async () => {
+    playback.playEpisode(buildEpisode(1));
+    await skipToNextLesson();
+    expect(fixture.getState()).toMatchObject({ item: { id: 'episode-1' }, isPlaying: true });
+  });
+});
+
 describe('the sleep timer', () => {
   test('pauses after real time, at any speed and across lessons', async () => {
     await fixture.changeSettings({ playbackRate: 2 });

@@ -12,7 +12,7 @@ import { createPlayerController } from './createPlayerController';
 import { createSleepTimer, type SleepTimer } from './createSleepTimer';
 import { createSourceLoader } from './createSourceLoader';
 import type { PlaybackItem, PlaybackState } from './playbackState';
-import { EMPTY_PLAYBACK_STATE, holdsItem, isFailureStatus } from './playbackState';
+import { EMPTY_PLAYBACK_STATE, isCurrentItem, isFailureStatus } from './playbackState';
 import { type RecorderDependencies, recordPlayback } from './recordPlayback';
 
 interface PlaybackDependencies extends RecorderDependencies {
@@ -36,6 +36,8 @@ export interface Playback {
   /** Unloads the lesson if it was opened and never played. */
   releaseLesson(lessonId: string): void;
   playLessonFrom(lessonId: string, positionSec: number): void;
+  /** If `lessonId` is playing, plays the next lesson instead, or pauses when that has no video. */
+  skipToNextLesson(lessonId: string): void;
   playEpisode(episode: PodcastEpisode): void;
   /** Also retries after a failure. */
   play(): void;
@@ -63,8 +65,8 @@ export const createPlayback = (
   const sleepTimer = createSleepTimer(controller);
   const autoplayTransitions = createEmitter<AutoplayTransition>();
 
-  const holdsLesson = (lessonId: string): boolean =>
-    holdsItem(store.getState(), 'lesson', lessonId);
+  const isCurrentLesson = (lessonId: string): boolean =>
+    isCurrentItem(store.getState(), 'lesson', lessonId);
 
   const findLessonItem = (id: string): PlaybackItem | undefined => {
     const location = catalog.findLesson(id);
@@ -103,7 +105,7 @@ export const createPlayback = (
   const openLesson: Playback['openLesson'] = (lessonId, { startSec, shouldPlay } = {}) => {
     const item = findLessonItem(lessonId);
     if (!item) return;
-    if (holdsLesson(lessonId)) {
+    if (isCurrentLesson(lessonId)) {
       if (startSec === undefined) reopenPausedItem();
       else controller.moveTo(startSec);
       if (isFailureStatus(store.getState().status)) loader.load();
@@ -123,9 +125,16 @@ export const createPlayback = (
     autoplayTransitions.emit({ previousLessonId: item.id, nextLessonId: nextLesson.id });
   };
 
+  const skipToNextLesson = (lessonId: string): void => {
+    if (!isCurrentLesson(lessonId) || !store.getState().isPlaying) return;
+    const nextLesson = catalog.findLesson(lessonId)?.nextLesson;
+    if (nextLesson?.videoUrl) openLesson(nextLesson.id, { shouldPlay: true });
+    else controller.pause();
+  };
+
   const applyRate = (): void => services.player.setRate(stores.settings.getState().playbackRate);
 
-  const followCatalog = (): void => {
+  const syncWithCatalog = (): void => {
     const { item } = store.getState();
     if (item?.kind === 'lesson') {
       const currentItem = findLessonItem(item.id);
@@ -136,7 +145,7 @@ export const createPlayback = (
     }
   };
 
-  const followRemotePosition = (next: ProgressState, previous: ProgressState): void => {
+  const applyRemotePosition = (next: ProgressState, previous: ProgressState): void => {
     const { item, isPlaying, positionSec } = store.getState();
     if (item?.kind !== 'lesson' || isPlaying) return;
     const savedSec = next.records.get(item.id)?.positionSec ?? 0;
@@ -149,14 +158,15 @@ export const createPlayback = (
     if (event.type === 'ended') playNextLesson();
   });
   lifecycle.onDispose(stores.settings.subscribe(applyRate));
-  lifecycle.onDispose(stores.progress.subscribe(followRemotePosition));
-  lifecycle.onDispose(catalog.courses.subscribe(followCatalog));
+  lifecycle.onDispose(stores.progress.subscribe(applyRemotePosition));
+  lifecycle.onDispose(catalog.courses.subscribe(syncWithCatalog));
   lifecycle.onDispose(stop);
 
   return {
     state: store,
     sleepTimer,
     openLesson,
+    skipToNextLesson,
     play,
     stop,
     pause: controller.pause,
@@ -164,11 +174,11 @@ export const createPlayback = (
     subscribeToAutoplay: autoplayTransitions.subscribe,
     skip: offsetSec => controller.seek(store.getState().positionSec + offsetSec),
     releaseLesson: lessonId => {
-      if (holdsLesson(lessonId) && !store.getState().hasStarted) stop();
+      if (isCurrentLesson(lessonId) && !store.getState().hasStarted) stop();
     },
     playLessonFrom: (lessonId, startSec) => openLesson(lessonId, { startSec, shouldPlay: true }),
     playEpisode: ({ id, title, audioUrl: url }) => {
-      if (holdsItem(store.getState(), 'episode', id)) {
+      if (isCurrentItem(store.getState(), 'episode', id)) {
         reopenPausedItem();
       } else {
         const durationSec = podcast.progress.get(id)?.durationSec ?? 0;
@@ -181,7 +191,7 @@ export const createPlayback = (
     setFullscreen: isFullscreen => store.setState({ isFullscreen }),
     isPlaying: () => store.getState().isPlaying,
     getLessonPositionSec: lessonId =>
-      holdsLesson(lessonId)
+      isCurrentLesson(lessonId)
         ? Math.floor(store.getState().positionSec)
         : (stores.progress.get(lessonId)?.positionSec ?? 0),
   };

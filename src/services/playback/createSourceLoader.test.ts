@@ -1,3 +1,4 @@
+import { buildLessonDocument } from '../../../test/builders';
 import { downloadLessons } from '../../../test/downloadHelpers';
 import { flushPromises } from '../../../test/openTestAccount';
 import { advanceSeconds, createPlaybackFixture } from '../../../test/playbackFixture';
@@ -27,13 +28,20 @@ beforeEach(async () => {
   ({ playback, player } = fixture);
 });
 
+test('a videoUrl with surrounding whitespace streams', async () => {
+  const lesson = buildLessonDocument(1, { videoUrl: ` ${STREAM_URL}\n` });
+  fixture = await createPlaybackFixture({ lessons: [lesson] });
+  await fixture.playFrom(0);
+  expect(fixture.player.source.url).toBe(STREAM_URL);
+});
+
 describe('a downloaded lesson', () => {
   let downloads;
 
   beforeEach(() => {
     ({ downloads } = fixture.account);
     jest.spyOn(downloads, 'resolveLocalUrl').mockResolvedValue(LOCAL_URL);
-    jest.spyOn(downloads, 'reportBrokenFile').mockImplementation(() => {});
+    jest.spyOn(downloads, 'reportDamagedFile').mockImplementation(() => {});
   });
 
   test('plays from its file while offline', async () => {
@@ -89,7 +97,7 @@ describe('a downloaded lesson', () => {
   test('has its failing file reported', async () => {
     await fixture.playFrom(100);
     await failPlayback();
-    expect(downloads.reportBrokenFile).toHaveBeenCalledWith('lesson-1');
+    expect(downloads.reportDamagedFile).toHaveBeenCalledWith('lesson-1');
   });
 
   test('plays from its file again after the OS ended the paused source', async () => {
@@ -112,7 +120,7 @@ describe('a downloaded lesson', () => {
     player.play = () => {};
     await fixture.playFrom(100);
     await advanceSeconds(20);
-    expect(downloads.reportBrokenFile).not.toHaveBeenCalled();
+    expect(downloads.reportDamagedFile).not.toHaveBeenCalled();
     expect(fixture.getState()).toMatchObject({ status: 'ready', isPlaying: false });
   });
 });

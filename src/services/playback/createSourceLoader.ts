@@ -31,7 +31,7 @@ export const createSourceLoader = (
   let sourceKind: ReturnType<SourceLoader['getSourceKind']>;
   let loadId = 0;
   let reloadCount = 0;
-  let isLocalFileBroken = false;
+  let isLocalFileDamaged = false;
   let interruptedAt = -Infinity;
 
   const isOffline = (): boolean => lifecycle.connectivity.getState().connectionType === 'none';
@@ -54,7 +54,7 @@ export const createSourceLoader = (
   };
 
   const findLocalUrl = async ({ kind, id }: PlaybackItem): Promise<string | undefined> =>
-    kind === 'lesson' && !isLocalFileBroken ? downloads.resolveLocalUrl(id) : undefined;
+    kind === 'lesson' && !isLocalFileDamaged ? downloads.resolveLocalUrl(id) : undefined;
 
   const loadSource = async (ignoresConnectivity = false): Promise<void> => {
     const { item } = store.getState();
@@ -68,14 +68,14 @@ export const createSourceLoader = (
 
     sourceKind = localUrl ? 'local' : 'stream';
     watchdog.start(LOAD_TIMEOUTS_MS[sourceKind]);
-    const source = { url: localUrl ?? item.url, title: item.title, subtitle: item.subtitle };
+    const source = { url: localUrl ?? item.url.trim(), title: item.title, subtitle: item.subtitle };
     const { positionSec, isPlaying } = store.getState();
     player.load(source, positionSec, isPlaying);
   };
 
   const load: SourceLoader['load'] = options => {
     reloadCount = 0;
-    isLocalFileBroken = false;
+    isLocalFileDamaged = false;
     void loadSource(options?.ignoresConnectivity);
   };
 
@@ -95,8 +95,8 @@ export const createSourceLoader = (
       unload();
       store.setState({ status: status === 'ended' ? status : 'ready' });
     } else if (sourceKind === 'local') {
-      isLocalFileBroken = true;
-      downloads.reportBrokenFile(item.id);
+      isLocalFileDamaged = true;
+      downloads.reportDamagedFile(item.id);
       void loadSource();
     } else if (reloadCount < MAX_RELOAD_COUNT) {
       reloadCount += 1;

@@ -36,7 +36,7 @@ export const EMPTY_PLAYBACK_STATE: PlaybackState = {
   durationSec: 0,
 };
 
-export const holdsItem = (
+export const isCurrentItem = (
   { item }: PlaybackState,
   kind: PlaybackItem['kind'],
   id: string | undefined

@@ -8,12 +8,12 @@ import { getFailureMessage } from './failureMessages';
 import { VideoFailure } from './VideoFailure';
 import { VideoOverlay } from './VideoOverlay';
 
-interface VideoStageProps {
+interface VideoSurfaceProps {
   isFullscreen: boolean;
 }
 
 /** The player's current video with its controls, or the reason why it cannot play. */
-export const VideoStage = ({ isFullscreen }: VideoStageProps): ReactElement => {
+export const VideoSurface = ({ isFullscreen }: VideoSurfaceProps): ReactElement => {
   const { player, keepAwake } = useServices();
   const styles = useStyles();
   const keepAwakeTag = useId();
@@ -30,10 +30,10 @@ export const VideoStage = ({ isFullscreen }: VideoStageProps): ReactElement => {
   if (failureMessage) return <VideoFailure message={failureMessage} isFullscreen={isFullscreen} />;
 
   return (
-    <View style={styles.stage}>
+    <View style={styles.surface}>
       {/* While a source loads, the view would show the last frame of the previous one. */}
       {!isLoading && (
-        <View aria-hidden style={styles.stage}>
+        <View aria-hidden style={styles.surface}>
           <player.View />
         </View>
       )}
@@ -43,5 +43,5 @@ export const VideoStage = ({ isFullscreen }: VideoStageProps): ReactElement => {
 };
 
 const useStyles = createStyles(({ colors }) => ({
-  stage: { flex: 1, backgroundColor: colors.videoBackground },
+  surface: { flex: 1, backgroundColor: colors.videoBackground },
 }));
