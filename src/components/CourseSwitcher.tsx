@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCourses, useSelectedCourse } from '../hooks/useCourses';
 import { useChangeSettings } from '../hooks/useSettings';
-import { GUTTER, SPACING } from '../theme/spacing';
+import { SPACING } from '../theme/spacing';
 import { Chip } from './Chip';
 
-/** One chip per purchased course, for content inside the gutter. Nothing with a single course. */
+/** One chip per purchased course. Nothing with a single course. */
 export const CourseSwitcher = (): ReactElement | null => {
   const { items: courses = [] } = useCourses();
   const selectedCourse = useSelectedCourse();
@@ -13,14 +13,7 @@ export const CourseSwitcher = (): ReactElement | null => {
   if (courses.length < 2) return null;
 
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Your courses"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label="Your courses" style={styles.chips}>
       {courses.map(course => (
         <Chip
           key={course.id}
@@ -30,11 +23,11 @@ export const CourseSwitcher = (): ReactElement | null => {
           onPress={() => changeSettings({ selectedCourseId: course.id })}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  chips: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  // The chips wrap, so that the selected one is never scrolled out of view.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
 });

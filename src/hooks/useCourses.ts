@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import type { Course, LessonLocation } from '../domain/course';
+import { selectCourse } from '../domain/courseSelection';
 import { useAccount } from './useAccount';
 import type { ResourceState } from './useResource';
 import { useResource } from './useResource';
@@ -7,11 +9,13 @@ import { useSettings } from './useSettings';
 
 export const useCourses = (): ResourceState<Course> => useResource(useAccount().catalog.courses);
 
-/** The course chosen in the switcher, or else the first. */
+/** A position save renders the caller again only when it selects another course. */
 export const useSelectedCourse = (): Course | undefined => {
-  const { items: courses } = useCourses();
+  const { items: courses = [] } = useCourses();
   const selectedCourseId = useSettings(settings => settings.selectedCourseId);
-  return courses?.find(course => course.id === selectedCourseId) ?? courses?.[0];
+  return useStore(useAccount().stores.progress, ({ records }) =>
+    selectCourse(courses, selectedCourseId, records)
+  );
 };
 
 /** Undefined when no purchased course has the lesson. */
