@@ -8,6 +8,8 @@ import { decodeRecord, encodeRecord } from './recordEncoding';
 /** AsyncStorage removes duplicate keys from a `multiGet` in quadratic time, on the JS thread. */
 const READ_BATCH_SIZE = 500;
 
+type RecordEntries = Iterable<readonly [string, unknown]>;
+
 /** One account's records, each under the key `waymark/<uid>/<collection>/<id>`. */
 export interface AccountStorage {
   /** Leaves out ids that are absent or unreadable. Without `ids`, reads the whole collection. */
@@ -17,7 +19,9 @@ export interface AccountStorage {
     ids?: string[]
   ): Promise<Map<string, Data>>;
   listIds(collection: string): Promise<string[]>;
-  write(collection: string, records: Iterable<readonly [string, unknown]>): Promise<void>;
+  write(collection: string, records: RecordEntries): Promise<void>;
+  /** One storage call, so that the records are stored, and retried after a failure, together. */
+  writeCollections(recordsByCollection: Record<string, RecordEntries>): Promise<void>;
   remove(collection: string, ids: string[]): Promise<void>;
   writeStatus: StoreApi<{ hasFailedWrites: boolean }>;
   retryFailedWrites(): Promise<void>;
@@ -76,6 +80,16 @@ export const createAccountStorage = (storage: KeyValueStorage, uid: string): Acc
     clearFailureIfAllSaved();
   };
 
+  const writeCollections: AccountStorage['writeCollections'] = recordsByCollection =>
+    writeValues(
+      Object.entries(recordsByCollection).flatMap(([collection, records]) =>
+        [...records].map(([id, data]): [string, string] => [
+          getKey(collection, id),
+          encodeRecord(data),
+        ])
+      )
+    );
+
   // The batches run in sequence, because AsyncStorage merges concurrent calls into one.
   const readValues = async (keys: string[]): Promise<(readonly [string, string | null])[]> => {
     const entries = [];
@@ -107,8 +121,8 @@ export const createAccountStorage = (storage: KeyValueStorage, uid: string): Acc
     read,
     listIds,
     writeStatus,
-    write: (collection, records) =>
-      writeValues([...records].map(([id, data]) => [getKey(collection, id), encodeRecord(data)])),
+    writeCollections,
+    write: (collection, records) => writeCollections({ [collection]: records }),
     remove: async (collection, ids) => {
       const keys = ids.map(id => getKey(collection, id)).filter(key => !unreadableValues.has(key));
       if (keys.length === 0) return;

@@ -46,14 +46,16 @@ export const createListCache = <Item>(
 
     write: async ({ items, fetchedAt }) => {
       const pageCount = Math.ceil(items.length / pageSize);
-      if (items !== storedItems) {
-        const pages = listPageIds(pageCount).map(
-          (id, index) => [id, items.slice(index * pageSize, (index + 1) * pageSize)] as const
-        );
-        await storage.write(collection, pages);
-        storedItems = items;
-      }
-      await storage.write(INDEX_COLLECTION, [[name, { pageCount, fetchedAt }]]);
+      const pageIds = items === storedItems ? [] : listPageIds(pageCount);
+      // New pages under an old index would read as a truncated list.
+      await storage.writeCollections({
+        [collection]: pageIds.map((id, index) => [
+          id,
+          items.slice(index * pageSize, (index + 1) * pageSize),
+        ]),
+        [INDEX_COLLECTION]: [[name, { pageCount, fetchedAt }]],
+      });
+      storedItems = items;
       await storage.remove(collection, listPageIds(storedPageCount).slice(pageCount));
       storedPageCount = pageCount;
     },

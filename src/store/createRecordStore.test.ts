@@ -118,6 +118,39 @@ describe('on a full disk', () => {
   });
 });
 
+describe('insert', () => {
+  it('stores the record', async () => {
+    await openNotes().insert('note-1', 'Text');
+
+    expect(await readNoteAfterRestart()).toBe('Text');
+  });
+
+  it('shows subscribers nothing when the write fails', async () => {
+    const notes = openNotes();
+    await notes.load();
+    const listener = jest.fn();
+    notes.subscribe(listener);
+    disk.faults.isDiskFull = true;
+
+    await expect(notes.insert('note-1', 'Text')).rejects.toThrow('full');
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('leaves nothing to retry when the write fails', async () => {
+    const storage = createAccountStorage(disk, 'user-a');
+    disk.faults.isDiskFull = true;
+    await openNotes(storage)
+      .insert('note-1', 'Text')
+      .catch(() => {});
+    disk.faults.isDiskFull = false;
+
+    await storage.retryFailedWrites();
+
+    expect(await readNoteAfterRestart()).toBeUndefined();
+  });
+});
+
 it('ignores a write that follows a wipe', async () => {
   const storage = createAccountStorage(disk, 'user-a');
   await storage.wipe();

@@ -24,6 +24,8 @@ export interface RecordStore<Data> extends ReadonlyStore<RecordStoreState<Data>>
   load(): Promise<void>;
   get(id: string): Data | undefined;
   save(id: string, record: Data): Promise<void>;
+  /** For a new `id`. Unlike other changes it shows only once stored, and a failure adds nothing. */
+  insert(id: string, record: Data): Promise<void>;
   update(id: string, updater: RecordUpdater<Data>): Promise<void>;
   updateAll(ids: Iterable<string>, updater: RecordUpdater<Data>): Promise<void>;
   remove(...ids: string[]): Promise<void>;
@@ -72,9 +74,22 @@ export const createRecordStore = <Data>(
     await writing;
   };
 
+  const insert: RecordStore<Data>['insert'] = async (id, record) => {
+    await load();
+    try {
+      await storage.write(collection, [[id, record]]);
+    } catch (error) {
+      // Otherwise the storage would retry the write.
+      await storage.remove(collection, [id]);
+      throw error;
+    }
+    setState(({ records }) => ({ records: new Map(records).set(id, record) }));
+  };
+
   return {
     ...store,
     load,
+    insert,
     updateAll,
     get: id => store.getState().records.get(id),
     save: (id, record) => updateAll([id], () => record),
