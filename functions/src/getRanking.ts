@@ -1,16 +1,9 @@
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { z } from 'zod/v3';
+import { type RankingRow, TOP_ROW_COUNT } from '../../src/domain/ranking';
 import { documentIdSchema } from '../../src/domain/serverSchemas';
 import { type CallerRequest, isRunMember, requireCallerUid } from './access';
-
-const TOP_ROW_COUNT = 10;
-
-interface RankingRow {
-  displayName: string;
-  activityScore: number;
-  isMe: boolean;
-}
 
 interface RankingContext {
   firestore: Firestore;

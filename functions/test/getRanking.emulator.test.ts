@@ -1,5 +1,10 @@
 import { getRanking } from '../src/getRanking';
-import { buildParticipantDocuments, createTestFirestore, writeDocuments } from './testDatabase';
+import {
+  buildParticipantDocuments,
+  countDocumentReads,
+  createTestFirestore,
+  writeDocuments,
+} from './testDatabase';
 
 let firestore;
 
@@ -77,6 +82,12 @@ describe('hidden and revoked participants', () => {
     await createRun(25, rank => ({ isHidden: rank <= 20 }));
 
     expect(await getNames('p21')).toEqual(listNames(21, 25));
+  });
+
+  test('reads two more documents for each hidden participant above the tenth row', async () => {
+    await createRun(25, rank => ({ isHidden: rank <= 8 }));
+
+    expect(await countDocumentReads(() => callRanking('p25'))).toBe(33 + 2 * 8);
   });
 
   test('shows a hidden caller their own row at its rank', async () => {
