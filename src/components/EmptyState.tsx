@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type Action, usePendingAction } from '../hooks/usePendingAction';
 import { SPACING } from '../theme/spacing';
 import type { Tone } from '../theme/tones';
 import { Button } from './Button';
@@ -14,7 +15,8 @@ interface EmptyStateProps {
   tone?: Tone;
   actionLabel?: string;
   actionIcon?: LucideIcon;
-  onAction?: () => void;
+  /** The button shows a spinner until a returned promise settles. */
+  onAction?: Action;
   /** Further actions, below the main one. */
   children?: ReactNode;
 }
@@ -28,23 +30,27 @@ export const EmptyState = ({
   actionIcon,
   onAction,
   children,
-}: EmptyStateProps): ReactElement => (
-  <View style={styles.container}>
-    <TrailIllustration icon={icon} tone={tone} />
-    <View style={styles.texts}>
-      <Typography role="heading" variant="title" align="center">
-        {title}
-      </Typography>
-      <Typography align="center">{message}</Typography>
+}: EmptyStateProps): ReactElement => {
+  const { isPending, runAction } = usePendingAction(onAction);
+
+  return (
+    <View style={styles.container}>
+      <TrailIllustration icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <Typography role="heading" variant="title" align="center">
+          {title}
+        </Typography>
+        <Typography align="center">{message}</Typography>
+      </View>
+      <View style={styles.actions}>
+        {actionLabel && onAction ? (
+          <Button label={actionLabel} icon={actionIcon} isLoading={isPending} onPress={runAction} />
+        ) : null}
+        {children}
+      </View>
     </View>
-    <View style={styles.actions}>
-      {actionLabel && onAction ? (
-        <Button label={actionLabel} icon={actionIcon} onPress={onAction} />
-      ) : null}
-      {children}
-    </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {

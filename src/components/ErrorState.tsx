@@ -2,13 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import type { Action } from '../hooks/usePendingAction';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   title?: string;
   message: string;
   icon?: LucideIcon;
-  onRetry: () => void;
+  onRetry: Action;
 }
 
 export const ErrorState = ({

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useFormatTime } from '../hooks/useFormatTime';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useNow } from '../hooks/useNow';
+import type { Action } from '../hooks/usePendingAction';
 import { formatDay } from '../utils/formatDates';
 import { NoticeStrip } from './NoticeStrip';
 
 interface FreshnessStripProps {
   fetchedAt: number;
   hasFailed: boolean;
-  onRetry: () => void;
+  onRetry: Action;
 }
 
 /** Says how old a cached copy is, while the phone is offline or the server does not answer. */

@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { type Action, usePendingAction } from '../hooks/usePendingAction';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/spacing';
@@ -16,9 +23,12 @@ interface NoticeStripProps {
   tone?: NoticeTone;
   icon?: LucideIcon;
   actionLabel?: string;
-  onAction?: () => void;
+  /** A spinner replaces the icon until a returned promise settles. */
+  onAction?: Action;
   style?: StyleProp<ViewStyle>;
 }
+
+const ICON_SIZE = 18;
 
 export const NoticeStrip = ({
   message,
@@ -31,6 +41,13 @@ export const NoticeStrip = ({
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
+  const { isPending, runAction } = usePendingAction(onAction);
+  const isAlert = tone === 'danger';
+
+  // iOS has no live regions, so VoiceOver would not read an error that appears.
+  useEffect(() => {
+    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
+  }, [isAlert, message]);
 
   return (
     <View
@@ -42,12 +59,16 @@ export const NoticeStrip = ({
       ]}
     >
       <View style={styles.icon}>
-        <Icon size={18} color={colors[foreground]} />
+        {isPending ? (
+          <ActivityIndicator aria-hidden color={colors[foreground]} />
+        ) : (
+          <Icon size={ICON_SIZE} color={colors[foreground]} />
+        )}
       </View>
       <View style={styles.content}>
         <Typography
-          role={tone === 'danger' ? 'alert' : 'status'}
-          aria-live="polite"
+          role={isAlert ? 'alert' : 'status'}
+          aria-live={isAlert ? undefined : 'polite'}
           variant="secondary"
           weight="medium"
           color={tone === 'neutral' ? 'textBody' : 'text'}
@@ -56,7 +77,12 @@ export const NoticeStrip = ({
           {message}
         </Typography>
         {actionLabel && onAction ? (
-          <PressableArea onPress={onAction} style={styles.action}>
+          <PressableArea
+            aria-busy={isPending}
+            isDisabled={isPending}
+            onPress={runAction}
+            style={styles.action}
+          >
             <Typography
               variant="secondary"
               weight="bold"
@@ -75,7 +101,12 @@ export const NoticeStrip = ({
 const useStyles = createStyles(({ colors, fontScale }) => ({
   strip: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.card },
   outlined: { borderWidth: 1, borderColor: colors.track },
-  icon: { height: TEXT_VARIANTS.secondary.lineHeight * fontScale, justifyContent: 'center' },
+  icon: {
+    width: ICON_SIZE,
+    height: TEXT_VARIANTS.secondary.lineHeight * fontScale,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // The action wraps below a message that needs the whole line.
   content: {
     flex: 1,

@@ -3,7 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '../hooks/useAccount';
-import { runDetached } from '../utils/runDetached';
 import { NoticeStrip } from './NoticeStrip';
 import { PermissionNotice } from './PermissionNotice';
 
@@ -18,7 +17,7 @@ export const NotificationPermissionStrip = ({
   requestMessage,
   deniedMessage,
 }: NotificationPermissionStripProps): ReactElement | null => {
-  const { notifications, services } = useAccount();
+  const { notifications } = useAccount();
   const permission = useStore(notifications.permission);
 
   if (permission === 'undetermined') {
@@ -32,11 +31,5 @@ export const NotificationPermissionStrip = ({
     );
   }
   if (permission !== 'denied' || !deniedMessage) return null;
-  return (
-    <PermissionNotice
-      icon={BellOff}
-      message={deniedMessage}
-      onOpenSettings={() => runDetached('Opening settings', services.links.openSystemSettings())}
-    />
-  );
+  return <PermissionNotice icon={BellOff} message={deniedMessage} />;
 };

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import type { Action } from '../hooks/usePendingAction';
 import { ErrorState } from './ErrorState';
 
 interface ReadErrorStateProps {
   /** Completes "Can’t open your …". */
   subject: string;
-  onRetry: () => void;
+  onRetry: Action;
 }
 
 /** For records that could not be read from the phone's storage. */

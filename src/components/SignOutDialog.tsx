@@ -6,7 +6,7 @@ import { useAccountManager } from '../hooks/useAccountManager';
 import { prepareSignOut } from '../services/account/prepareSignOut';
 import { ConfirmDialog } from './ConfirmDialog';
 import { NoticeStrip } from './NoticeStrip';
-import { SignOutLosses } from './SignOutLosses';
+import { SignOutSummaryView } from './SignOutSummaryView';
 
 interface SignOutDialogProps {
   onCancel: () => void;
@@ -37,7 +37,7 @@ export const SignOutDialog = ({ onCancel }: SignOutDialogProps): ReactElement =>
       onCancel={onCancel}
     >
       {isFetching && <NoticeStrip message="Sending your latest progress to the school…" />}
-      {!isFetching && summary && <SignOutLosses summary={summary} />}
+      {!isFetching && summary && <SignOutSummaryView summary={summary} />}
       {!isFetching && !summary && (
         <NoticeStrip
           tone="warning"

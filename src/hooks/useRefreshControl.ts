@@ -1,18 +1,12 @@
-import { useState } from 'react';
+import { usePendingAction } from './usePendingAction';
 
 interface RefreshControlProps {
   isRefreshing: boolean;
-  onRefresh: () => void;
+  onRefresh: () => Promise<void>;
 }
 
 /** Shows the pull-to-refresh spinner only for a refresh that the user asked for. */
 export const useRefreshControl = (refresh: () => Promise<unknown>): RefreshControlProps => {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  return {
-    isRefreshing,
-    onRefresh: () => {
-      setIsRefreshing(true);
-      void refresh().finally(() => setIsRefreshing(false));
-    },
-  };
+  const { isPending, runAction } = usePendingAction(refresh);
+  return { isRefreshing: isPending, onRefresh: runAction };
 };

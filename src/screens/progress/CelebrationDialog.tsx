@@ -26,7 +26,7 @@ export const CelebrationDialog = ({
   onClose,
 }: CelebrationDialogProps): ReactElement => {
   const styles = useStyles();
-  const { name, praise } = SEAL_TEXTS[seal.kind];
+  const { name, earnedMessage } = SEAL_TEXTS[seal.kind];
   const heading = `${name} earned`;
 
   return (
@@ -40,7 +40,7 @@ export const CelebrationDialog = ({
           <Typography role="heading" variant="statistic" align="center">
             {seal.title}
           </Typography>
-          <Typography align="center">{praise}</Typography>
+          <Typography align="center">{earnedMessage}</Typography>
           {otherSealCount > 0 && (
             <Tag
               tone="accent"

@@ -11,7 +11,7 @@ interface MonthlyCardBackdropProps {
 /** The card is laid out at this size and multiplied by a scale. 4:5 is the usual portrait post. */
 export const CARD_SIZE = { width: 360, height: 450, padding: 26 };
 
-const CHART = { bottom: 300, height: 70, barWidth: 6, minCeilingSec: 30 * 60 };
+const CHART = { bottom: 300, height: 70, barWidth: 6, minAxisMaxSec: 30 * 60 };
 const [CYAN, BLUE, INDIGO] = BRAND_GRADIENT;
 
 /** The card's glow, and a chart with one bar per day. */
@@ -21,7 +21,7 @@ export const MonthlyCardBackdrop = ({
 }: MonthlyCardBackdropProps): ReactElement => {
   const id = useId();
   const { width, height, padding } = CARD_SIZE;
-  const ceilingSec = Math.max(CHART.minCeilingSec, ...studiedSecByDay);
+  const axisMaxSec = Math.max(CHART.minAxisMaxSec, ...studiedSecByDay);
   const barStep = (width - 2 * padding - CHART.barWidth) / (studiedSecByDay.length - 1);
 
   return (
@@ -53,7 +53,7 @@ export const MonthlyCardBackdrop = ({
       ))}
       {studiedSecByDay.map((studiedSec, index) => {
         const barHeight =
-          CHART.barWidth + ((CHART.height - CHART.barWidth) * studiedSec) / ceilingSec;
+          CHART.barWidth + ((CHART.height - CHART.barWidth) * studiedSec) / axisMaxSec;
         return (
           <Rect
             key={index}

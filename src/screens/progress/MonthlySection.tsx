@@ -10,11 +10,9 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Typography } from '../../components/Typography';
 import { buildMonthlyOverview } from '../../domain/monthlyOverview';
 import { useNow } from '../../hooks/useNow';
-import { useServices } from '../../hooks/useServices';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { GUTTER } from '../../theme/spacing';
-import { runDetached } from '../../utils/runDetached';
 import { MonthlyCard } from './MonthlyCard';
 import { useImageExport } from './useImageExport';
 import { useMonthStepper } from './useMonthStepper';
@@ -30,7 +28,6 @@ const FRAME_BORDER_WIDTH = 1;
 export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement => {
   const { studyDays, progress, sessions, seals } = records;
   const styles = useStyles();
-  const { links } = useServices();
   const { width: windowWidth } = useWindowDimensions();
   const { monthStart, stepperProps } = useMonthStepper(useNow());
   const cardRef = useRef<View>(null);
@@ -62,10 +59,7 @@ export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement =
         </View>
       </View>
       {lastSaveResult === 'denied' && (
-        <PermissionNotice
-          message="Waymark isn’t allowed to add to your photos, so the share sheet opens instead."
-          onOpenSettings={() => runDetached('Opening system settings', links.openSystemSettings())}
-        />
+        <PermissionNotice message="Waymark isn’t allowed to add to your photos, so the share sheet opens instead." />
       )}
       {lastSaveResult === 'failed' && (
         <NoticeStrip

@@ -1,4 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  buildCourseDocument,
+  buildLessonDocument,
+  buildModuleDocument,
+} from '../../../test/builders';
 import { CAPTURED_URI } from '../../../test/createFakeViewCapture';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildRankingRow, buildTopRows } from '../../../test/progressBuilders';
@@ -11,6 +16,29 @@ it('opens a seal with the date it was earned', async () => {
   });
   await pressButton(/^Module seal: Module title 2/);
   expect(screen.getByText('Earned 13 Jan 2027')).toBeOnTheScreen();
+});
+
+it('opens on the course that Home continues', async () => {
+  const services = createTestServices();
+  const { purchases, courses, modules, lessons } = services.school;
+  purchases.push({ id: 'course-2', title: 'NLP', runId: 'run-2' });
+  courses.push(buildCourseDocument({ id: 'course-2', title: 'NLP' }));
+  modules.push(buildModuleDocument(3, { courseId: 'course-2' }));
+  lessons.push(buildLessonDocument(4, { courseId: 'course-2', moduleId: 'module-3' }));
+  await renderScreen('Progress', {
+    services,
+    arrange: ({ progressSync }) => progressSync.savePosition('lesson-4', 30),
+  });
+  expect(screen.getByRole('radio', { name: 'NLP' })).toBeChecked();
+});
+
+it('shows a retry of the ranking as running while an automatic retry is pending', async () => {
+  const services = createTestServices();
+  services.ranking.fetchRows = () => Promise.reject(new Error('Request failed'));
+  await renderScreen('Progress', { services });
+  await advanceTime(100);
+  await pressButton('Try again');
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy();
 });
 
 it('shows the own row outside the top 10 without a rank', async () => {

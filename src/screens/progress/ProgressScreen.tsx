@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { CourseSwitcher } from '../../components/CourseSwitcher';
 import { ReadErrorState } from '../../components/ReadErrorState';
@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useSelectedCourse } from '../../hooks/useCourses';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { MonthlySection } from './MonthlySection';
 import { ProgressSkeleton } from './ProgressSkeleton';
 import { RankingSection } from './RankingSection';
@@ -18,7 +19,7 @@ export const ProgressScreen = (): ReactElement => {
   const course = useSelectedCourse();
   const { isReady, hasFailed, records, reload } = useProgressRecords();
   // The sections below the seals are drawn after the first frame.
-  const isRestVisible = useDeferredValue(isReady, false);
+  const isRestVisible = useValueAfterPaint(isReady, false);
   const refreshControl = useRefreshControl(() =>
     Promise.all([
       progressSync.uploadNow(),

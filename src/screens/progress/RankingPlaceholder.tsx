@@ -7,12 +7,13 @@ import { IconTile } from '../../components/IconTile';
 import { Skeleton } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePendingAction } from '../../hooks/usePendingAction';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
 
 interface RankingPlaceholderProps {
   hasFailed: boolean;
-  onRetry: () => void;
+  onRetry: () => Promise<unknown>;
 }
 
 const SKELETON_NAME_WIDTHS = ['52%', '40%', '58%', '36%', '46%'] as const;
@@ -23,6 +24,7 @@ export const RankingPlaceholder = ({
   onRetry,
 }: RankingPlaceholderProps): ReactElement => {
   const isOnline = useIsOnline();
+  const { isPending, runAction } = usePendingAction(onRetry);
 
   if (!hasFailed) {
     return (
@@ -50,7 +52,13 @@ export const RankingPlaceholder = ({
           : 'The ranking will appear as soon as you’re connected.'}
       </Typography>
       {isOnline && (
-        <Button variant="secondary" label="Try again" icon={RotateCw} onPress={onRetry} />
+        <Button
+          variant="secondary"
+          label="Try again"
+          icon={RotateCw}
+          isLoading={isPending}
+          onPress={runAction}
+        />
       )}
     </View>
   );

@@ -22,7 +22,7 @@ export const RankingSection = ({ runId }: RankingSectionProps): ReactElement => 
   const { ranking } = useAccount();
   const resource = ranking.getRows(runId);
   const { items: rows, fetchedAt, hasFailed } = useResource(resource);
-  const refreshRows = (): void => void resource.refresh();
+  const refreshRows = (): Promise<boolean> => resource.refresh();
 
   useFocusEffect(useCallback(() => ranking.watchRun(runId), [ranking, runId]));
 

@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { NoticeStrip } from '../../components/NoticeStrip';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useAccount } from '../../hooks/useAccount';
 import { SPACING } from '../../theme/spacing';
-
-const TITLE = 'Hide me from the ranking';
 
 export const RankingVisibilityRow = (): ReactElement => {
   const { ranking } = useAccount();
@@ -17,10 +14,11 @@ export const RankingVisibilityRow = (): ReactElement => {
 
   return (
     <Card isPadded={false}>
-      <ListRow
-        title={TITLE}
+      <ToggleRow
+        title="Hide me from the ranking"
         description="While hidden, you keep earning points and only you see them."
-        trailing={<Toggle label={TITLE} value={isHidden} onValueChange={ranking.setHidden} />}
+        value={isHidden}
+        onValueChange={ranking.setHidden}
       />
       {isPending && (
         <NoticeStrip

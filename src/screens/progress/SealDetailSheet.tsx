@@ -20,7 +20,7 @@ export const SealDetailSheet = ({
   isVisible,
   onClose,
 }: SealDetailSheetProps): ReactElement => {
-  const { name, rule, praise } = SEAL_TEXTS[goal.kind];
+  const { name, rule, earnedMessage } = SEAL_TEXTS[goal.kind];
   const isEarned = goal.earnedAt !== undefined;
 
   return (
@@ -38,7 +38,7 @@ export const SealDetailSheet = ({
         />
         <Typography align="center">
           {isEarned
-            ? `${praise}\nThis seal is yours to keep.`
+            ? `${earnedMessage}\nThis seal is yours to keep.`
             : `${formatRemainingSteps(goal)} ${rule}`}
         </Typography>
       </View>

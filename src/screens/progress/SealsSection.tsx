@@ -12,7 +12,7 @@ import {
 import { useCourses } from '../../hooks/useCourses';
 import { createStyles } from '../../theme/createStyles';
 import { SealDetailSheet } from './SealDetailSheet';
-import { SealShelf } from './SealShelf';
+import { SealCarousel } from './SealCarousel';
 import { SealSummaryRow } from './SealSummaryRow';
 import type { ProgressRecords } from './useProgressRecords';
 
@@ -49,10 +49,10 @@ export const SealsSection = ({ course, records }: SealsSectionProps): ReactEleme
     setIsSheetVisible(true);
   };
 
-  const renderShelf = (title: string, goals: SealGoal[]): ReactElement | null =>
+  const renderCarousel = (title: string, goals: SealGoal[]): ReactElement | null =>
     goals.length > 0 ? (
       <View style={styles.divided}>
-        <SealShelf title={title} goals={goals} onSelect={openDetail} />
+        <SealCarousel title={title} goals={goals} onSelect={openDetail} />
       </View>
     ) : null;
 
@@ -67,7 +67,7 @@ export const SealsSection = ({ course, records }: SealsSectionProps): ReactEleme
             sealWidth={TRAINING_SEAL_WIDTH}
             onSelect={openDetail}
           />
-          {renderShelf('Module seals', courseGoals.modules)}
+          {renderCarousel('Module seals', courseGoals.modules)}
         </Card>
       )}
       <Card isPadded={false}>
@@ -80,7 +80,7 @@ export const SealsSection = ({ course, records }: SealsSectionProps): ReactEleme
           />
         )}
         {earnedPracticeGoals.length > MAX_PRACTICE_ROW_COUNT
-          ? renderShelf('Practice seals', earnedPracticeGoals)
+          ? renderCarousel('Practice seals', earnedPracticeGoals)
           : earnedPracticeGoals.map(goal => (
               <View key={goal.id} style={styles.divided}>
                 <SealSummaryRow
@@ -94,7 +94,7 @@ export const SealsSection = ({ course, records }: SealsSectionProps): ReactEleme
       </Card>
       {archivedGoals.length > 0 && (
         <Card isPadded={false}>
-          <SealShelf title="From earlier study" goals={archivedGoals} onSelect={openDetail} />
+          <SealCarousel title="From earlier study" goals={archivedGoals} onSelect={openDetail} />
         </Card>
       )}
       {selectedGoal && (

@@ -7,7 +7,7 @@ interface SealTexts {
   name: string;
   unit: string;
   rule: string;
-  praise: string;
+  earnedMessage: string;
 }
 
 export const SEAL_TEXTS: Record<SealKind, SealTexts> = {
@@ -15,19 +15,19 @@ export const SEAL_TEXTS: Record<SealKind, SealTexts> = {
     name: 'Module seal',
     unit: 'lesson',
     rule: 'Complete every lesson of this module, here or on the website.',
-    praise: 'You completed the whole module.',
+    earnedMessage: 'You completed the whole module.',
   },
   training: {
     name: 'Training seal',
     unit: 'module',
     rule: 'Earn the seal of every module in this training.',
-    praise: 'You completed the whole training.',
+    earnedMessage: 'You completed the whole training.',
   },
   practice: {
     name: 'Practice seal',
     unit: 'session',
     rule: `Every ${SESSIONS_PER_SEAL} coaching sessions of at least ${MIN_SESSION_DURATION_MIN} minutes earn a seal.`,
-    praise: 'You are building your craft, one conversation at a time.',
+    earnedMessage: 'You are building your craft, one conversation at a time.',
   },
 };
 

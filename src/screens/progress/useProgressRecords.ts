@@ -6,7 +6,6 @@ import type { Seal } from '../../domain/seals';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import type { RecordStoreState } from '../../store/createRecordStore';
-import { runDetached } from '../../utils/runDetached';
 
 export interface ProgressRecords {
   /** Only the completed lessons, so that a lesson that is playing renders nothing here. */
@@ -20,7 +19,7 @@ interface ProgressRecordsState {
   isReady: boolean;
   hasFailed: boolean;
   records: ProgressRecords;
-  reload: () => void;
+  reload: () => Promise<unknown>;
 }
 
 const selectState = <Data>(state: RecordStoreState<Data>): RecordStoreState<Data> => state;
@@ -46,10 +45,11 @@ export const useProgressRecords = (): ProgressRecordsState => {
       seals: seals.records,
       studyDays: studyDays.records,
     },
-    reload: () => {
-      for (const store of [stores.coachingSessions, sealTracker.store, stores.studyDays]) {
-        runDetached('Loading records', store.load());
-      }
-    },
+    reload: () =>
+      Promise.all([
+        stores.coachingSessions.load(),
+        sealTracker.store.load(),
+        stores.studyDays.load(),
+      ]),
   };
 };

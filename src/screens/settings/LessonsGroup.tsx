@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
-import { ToggleRow } from './ToggleRow';
+import { ToggleRow } from '../../components/ToggleRow';
 
 export const LessonsGroup = (): ReactElement => {
   const navigation = useNavigation();

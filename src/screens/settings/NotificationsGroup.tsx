@@ -10,7 +10,7 @@ import type { NotificationType } from '../../domain/settings';
 import { useAccount } from '../../hooks/useAccount';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { NotificationPermissionRows } from './NotificationPermissionRows';
-import { ToggleRow } from './ToggleRow';
+import { ToggleRow } from '../../components/ToggleRow';
 
 const ROWS: { type: NotificationType; icon: LucideIcon; title: string; description: string }[] = [
   {

@@ -8,7 +8,7 @@ import { NoticeStrip } from '../../components/NoticeStrip';
 import { PasswordCheckCard } from '../../components/PasswordCheckCard';
 import { useAccount } from '../../hooks/useAccount';
 import { useSettings } from '../../hooks/useSettings';
-import { ToggleRow } from './ToggleRow';
+import { ToggleRow } from '../../components/ToggleRow';
 
 export const PrivacyGroup = (): ReactElement => {
   const navigation = useNavigation();

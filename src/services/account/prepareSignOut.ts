@@ -4,7 +4,7 @@ import type { Account } from './openAccount';
 
 const UPLOAD_TIMEOUT_MS = 6_000;
 
-/** What a sign-out would delete for good. */
+/** What a sign-out would delete permanently. */
 export interface SignOutSummary {
   diaryEntryCount: number;
   answerCount: number;
@@ -15,7 +15,7 @@ export interface SignOutSummary {
   isRankingChoiceUnsynced: boolean;
 }
 
-/** Tries to upload what is unsynced, then counts what remains at stake. */
+/** Tries to upload what is unsynced, then counts the records that exist only on this phone. */
 export const prepareSignOut = async (account: Account): Promise<SignOutSummary> => {
   const { progressSync, ranking, playback, downloads } = account;
   const { diaryEntries, promptAnswers, lessonNotes, coachingSessions, liveSession } =

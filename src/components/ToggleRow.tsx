@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Toggle } from '../../components/Toggle';
+import { ListRow } from './ListRow';
+import { Toggle } from './Toggle';
 
 interface ToggleRowProps extends Pick<
   ComponentProps<typeof ListRow>,

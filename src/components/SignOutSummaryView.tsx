@@ -8,11 +8,11 @@ import { formatCount } from '../utils/formatText';
 import { NoticeStrip } from './NoticeStrip';
 import { Typography } from './Typography';
 
-interface SignOutLossesProps {
+interface SignOutSummaryViewProps {
   summary: SignOutSummary;
 }
 
-const listLosses = (summary: SignOutSummary): string[] =>
+const listCountLabels = (summary: SignOutSummary): string[] =>
   [
     { count: summary.diaryEntryCount, singular: 'diary entry', plural: 'diary entries' },
     { count: summary.answerCount, singular: 'answer' },
@@ -23,19 +23,19 @@ const listLosses = (summary: SignOutSummary): string[] =>
     .filter(({ count }) => count > 0)
     .map(({ count, singular, plural }) => formatCount(count, singular, plural));
 
-export const SignOutLosses = ({ summary }: SignOutLossesProps): ReactElement => {
+export const SignOutSummaryView = ({ summary }: SignOutSummaryViewProps): ReactElement => {
   const styles = useStyles();
-  const losses = listLosses(summary);
+  const countLabels = listCountLabels(summary);
 
   return (
     <>
-      {losses.length > 0 && (
+      {countLabels.length > 0 && (
         <View style={styles.list}>
-          {losses.map(loss => (
-            <View key={loss} style={styles.item}>
+          {countLabels.map(label => (
+            <View key={label} style={styles.item}>
               <View style={styles.bullet} />
               <Typography variant="row" style={styles.text}>
-                {loss}
+                {label}
               </Typography>
             </View>
           ))}

@@ -8,7 +8,7 @@ import { useTheme } from '../../theme/useTheme';
 import { GoalArtwork } from './GoalArtwork';
 import { formatGoalLabel } from './sealTexts';
 
-interface SealShelfProps {
+interface SealCarouselProps {
   title: string;
   goals: SealGoal[];
   onSelect: (goal: SealGoal) => void;
@@ -25,7 +25,7 @@ const formatCaption = ({ earnedAt, completedCount, requiredCount }: SealGoal): s
 };
 
 /** A row of seals that scrolls sideways. */
-export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElement => {
+export const SealCarousel = ({ title, goals, onSelect }: SealCarouselProps): ReactElement => {
   const { fontScale } = useTheme();
   const rowWidth = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
   // Half a seal at the edge shows that a longer row scrolls.
@@ -34,7 +34,7 @@ export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElem
   const earnedCount = goals.filter(goal => goal.earnedAt !== undefined).length;
 
   return (
-    <View style={styles.shelf}>
+    <View style={styles.container}>
       <View style={styles.header}>
         <Typography variant="overline" style={styles.title}>
           {title}
@@ -75,7 +75,7 @@ export const SealShelf = ({ title, goals, onSelect }: SealShelfProps): ReactElem
 };
 
 const styles = StyleSheet.create({
-  shelf: { paddingTop: SPACING.lg, gap: SPACING.md },
+  container: { paddingTop: SPACING.lg, gap: SPACING.md },
   header: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   title: { flex: 1 },
   list: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.lg },
