@@ -72,7 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingBottom: 14,
+    paddingBottom: 18,
   },
   circle: {
     minWidth: 30,
@@ -83,6 +83,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
-  dots: { position: 'absolute', bottom: 6, flexDirection: 'row', gap: 3 },
+  dots: { position: 'absolute', bottom: 10, flexDirection: 'row', gap: 3 },
   dot: { width: 6, height: 6, borderRadius: RADII.round },
 }));

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
@@ -31,6 +32,7 @@ export const EventFacts = ({ event, now }: EventFactsProps): ReactElement => {
   const is24Hour = useStore(useAccount().is24HourClock);
   const openUrl = useOpenUrl();
   const dayCount = countEventDays(event);
+  const datePattern = isSameYear(event.startsAt, now) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy';
   const place = getEventPlace(event);
   const meetingUrl = parseMeetingUrl(event.meetingUrl);
   const isLinkMissing =
@@ -40,7 +42,7 @@ export const EventFacts = ({ event, now }: EventFactsProps): ReactElement => {
     <ListGroup>
       <ListRow
         icon={Clock}
-        title={dayCount > 1 ? `Over ${dayCount} days` : format(event.startsAt, 'EEEE d MMMM yyyy')}
+        title={dayCount > 1 ? `${dayCount} days` : format(event.startsAt, datePattern)}
         description={formatEventTimes(event, is24Hour)}
       />
       {place && (

@@ -84,9 +84,9 @@ export const AnswerForm = ({
 
 const useStyles = createStyles(({ isNarrow }) => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
-  choice: { flexGrow: 1 },
+  choice: isNarrow ? { width: '100%' } : { flexGrow: 1 },
   // At most two fit in a row, so an even number of choices forms a grid.
-  pairedChoice: isNarrow ? { minWidth: '45%' } : { flexBasis: '45%' },
+  pairedChoice: isNarrow ? {} : { flexBasis: '45%' },
   compactField: { minHeight: 50 },
   field: { minHeight: 140 },
 }));
