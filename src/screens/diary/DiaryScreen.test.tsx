@@ -131,6 +131,11 @@ describe('Sunday review', () => {
     expect(listEntries(account)).toMatchObject([{ weekStart: '2027-01-04' }]);
   });
 
+  test('of an earlier week does not call its answers this week’s', async () => {
+    await renderScreen('WeeklyReview', { params: { weekStart: '2027-01-04' } });
+    expect(screen.getByText('That week’s answers')).toBeOnTheScreen();
+  });
+
   test('is edited instead of duplicated', async () => {
     const { account } = await renderReview({ entries: [buildWeeklyReview('2027-01-11')] });
     await typeText(QUESTION, 'Changed');

@@ -15,9 +15,10 @@ import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { saveDiaryEntry } from '../../services/diary/saveWriting';
 import { GUTTER, SPACING } from '../../theme/spacing';
+import { getWeekStartKey } from '../../utils/dateKeys';
 import { DeleteRecordButton } from './DeleteRecordButton';
 import { formatWeek } from './formatDiaryText';
-import { ReviewContext } from './ReviewContext';
+import { ReviewReferences } from './ReviewReferences';
 import { SaveStatus } from './SaveStatus';
 import { useDeleteAndGoBack } from './useDeleteAndGoBack';
 
@@ -66,7 +67,7 @@ export const ReviewForm = ({ weekStart }: ReviewFormProps): ReactElement => {
           Sunday review
         </Typography>
       </View>
-      <ReviewContext weekStart={weekStart} />
+      <ReviewReferences weekStart={weekStart} isCurrentWeek={weekStart === getWeekStartKey(now)} />
       <Card style={styles.form}>
         {fields.map(({ question, text }, index) => (
           <AutosaveTextField

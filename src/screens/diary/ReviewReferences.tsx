@@ -10,20 +10,22 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { ResponseListCard } from './ResponseListCard';
 
-interface ReviewContextProps {
+interface ReviewReferencesProps {
   weekStart: string;
+  isCurrentWeek: boolean;
 }
 
 const EMPTY_ANSWERS_MESSAGES = {
   loading: 'Loading…',
   error: 'This phone couldn’t read them just now.',
-  ready: 'No questions answered this week.',
+  ready: 'No questions answered.',
 };
 
 /** What the user wrote before, to look back on while writing the review of `weekStart`. */
-export const ReviewContext = memo(function ReviewContext({
+export const ReviewReferences = memo(function ReviewReferences({
   weekStart,
-}: ReviewContextProps): ReactElement {
+  isCurrentWeek,
+}: ReviewReferencesProps): ReactElement {
   const { stores } = useAccount();
   const previousReviewId = getWeeklyReviewId(shiftWeek(weekStart, -1));
   const previousReview = useRecordStore(stores.diaryEntries, state =>
@@ -37,14 +39,14 @@ export const ReviewContext = memo(function ReviewContext({
       <ResponseListCard
         icon={CalendarCheck}
         tone="accent"
-        title="Last week’s review"
+        title={isCurrentWeek ? 'Last week’s review' : 'The week before'}
         emptyMessage="Nothing written for the week before."
         responses={previousFields.filter(field => !isBlankText(field.text))}
       />
       <ResponseListCard
         icon={MessageCircle}
         tone="warning"
-        title="This week’s answers"
+        title={isCurrentWeek ? 'This week’s answers' : 'That week’s answers'}
         emptyMessage={EMPTY_ANSWERS_MESSAGES[answers.status]}
         responses={listWeekAnswers(answers.records.values(), weekStart).map(answer => ({
           question: answer.question,
