@@ -100,6 +100,7 @@ test('live session', async ({ page, capture, launchApp }) => {
   await tapButton(page, /Go to another phase$/);
   await capture('session-phases');
   await page.getByRole('radio', { name: /Widen/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.clock.fastForward('09:00');
   await tapButton(page, 'Pause');
   await capture('session-live-paused');

@@ -1,5 +1,5 @@
 import type { CoachingSession } from './coachingSession';
-import { hasText } from './coachingSession';
+import { hasText } from './textLimit';
 
 const MAX_ALIAS_LENGTH = 60;
 const MAX_SUGGESTION_COUNT = 4;

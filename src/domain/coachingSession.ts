@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { sumValues } from '../utils/sumValues';
 import { idSchema, timestampSchema } from './contentDocuments';
-import { isBlankText } from './textLimit';
+import { hasText } from './textLimit';
 
 export const plannedPhaseSchema = z.object({ name: z.string(), plannedSec: z.number().positive() });
 
@@ -31,9 +31,6 @@ export const getSessionDurationSec = (session: CoachingSession): number =>
   isGuidedSession(session)
     ? sumValues(session.phaseTimes)
     : Math.floor((session.endedAt - session.startedAt) / 1000);
-
-export const hasText = (text: string | undefined): text is string =>
-  text !== undefined && !isBlankText(text);
 
 export const applyDebrief = (
   session: CoachingSession,

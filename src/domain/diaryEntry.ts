@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { dateKeySchema, idSchema, timestampSchema } from './contentDocuments';
-import { isBlankText } from './textLimit';
+import { hasText } from './textLimit';
 
 /** It keeps its question, so that a review reads the same after the questions are reworded. */
 const reviewResponseSchema = z.object({ question: z.string(), text: z.string() });
@@ -31,7 +31,7 @@ export const createFreeEntry = (id: string, now: number): DiaryEntry => ({
 });
 
 export const joinTexts = (texts: (string | undefined)[]): string =>
-  texts.filter(text => text !== undefined && !isBlankText(text)).join('\n');
+  texts.filter(hasText).join('\n');
 
 /** Everything that the user wrote in `entry`, without the guiding questions. */
 export const getEntryText = ({ body, responses }: DiaryEntry): string =>

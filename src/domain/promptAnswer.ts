@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import type { Prompt } from './contentDocuments';
 import { idSchema, timestampSchema } from './contentDocuments';
-import { isBlankText } from './textLimit';
+import { hasText } from './textLimit';
 
 /** Stored under its `promptId`. It keeps the question, because prompts leave the cache. */
 export const promptAnswerSchema = z.object({
@@ -29,6 +29,6 @@ export const applyAnswerChange = (
     ...previous,
     ...change,
   };
-  const text = isBlankText(answer.text ?? '') ? undefined : answer.text;
+  const text = hasText(answer.text) ? answer.text : undefined;
   return answer.choice || text ? { ...answer, text } : undefined;
 };

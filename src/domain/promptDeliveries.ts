@@ -24,9 +24,9 @@ interface PromptDelivery {
 
 /** Returns a lookup of the events that an after-class prompt belongs to. */
 const createEventLookup = (events: SchoolEvent[]): ((prompt: Prompt) => SchoolEvent[]) => {
-  const heldEvents = events.filter(event => !event.cancelled);
-  const eventsById = new Map(heldEvents.map(event => [event.id, event]));
-  const broadcasts = heldEvents.filter(event => event.type === 'broadcast');
+  const activeEvents = events.filter(event => !event.cancelled);
+  const eventsById = new Map(activeEvents.map(event => [event.id, event]));
+  const broadcasts = activeEvents.filter(event => event.type === 'broadcast');
 
   return ({ eventId, date }) => {
     if (eventId) {

@@ -16,3 +16,6 @@ export const getTextLimitError = (text: string): string | undefined => {
 };
 
 export const isBlankText = (text: string): boolean => !/\S/.test(text);
+
+export const hasText = (text: string | undefined): text is string =>
+  text !== undefined && !isBlankText(text);

@@ -1,13 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { Tag } from '../../components/Tag';
-import { useAccount } from '../../hooks/useAccount';
+import { useHasFailedWrites } from '../../hooks/useHasFailedWrites';
 
 export const SaveStatus = (): ReactElement => {
-  const { storage } = useAccount();
-  const hasFailedWrites = useStore(storage.writeStatus, status => status.hasFailedWrites);
+  const hasFailedWrites = useHasFailedWrites();
 
   return hasFailedWrites ? (
     <Tag tone="danger" label="Not saved" style={styles.tag} />

@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { logWarning } from '../../utils/logWarning';
 import { AliasField } from './AliasField';
 import { PeriodFields } from './PeriodFields';
+import { SESSION_TEXT_FIELDS } from './sessionTextFields';
 import { useSessionHistory } from './useSessionHistory';
 
 const createDefaultValues = (): ManualSession => ({
@@ -106,6 +107,7 @@ export const AddSessionScreen = ({ navigation }: ScreenProps<'AddSession'>): Rea
           render={({ field, fieldState }) => (
             <TextField
               label="Notes (optional)"
+              placeholder={SESSION_TEXT_FIELDS.notes.placeholder}
               multiline
               value={field.value}
               error={fieldState.error?.message}

@@ -1,12 +1,13 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TimePickerSheet } from '../../components/TimePickerSheet';
 import { Typography } from '../../components/Typography';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { useNow } from '../../hooks/useNow';
+import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
 import type { TimePickerOptions } from '../../types/timePicker';
 import { formatDay } from '../../utils/formatDates';
@@ -18,6 +19,7 @@ interface DateTimeFieldProps {
 }
 
 export const DateTimeField = ({ label, value, onChange }: DateTimeFieldProps): ReactElement => {
+  const styles = useStyles();
   const formatTime = useFormatTime();
   const now = useNow();
   const [openMode, setOpenMode] = useState<TimePickerOptions['mode']>();
@@ -43,7 +45,7 @@ export const DateTimeField = ({ label, value, onChange }: DateTimeFieldProps): R
               Keyboard.dismiss();
               setOpenMode(mode);
             }}
-            style={styles.button}
+            style={styles[mode]}
           />
         ))}
       </View>
@@ -63,8 +65,9 @@ export const DateTimeField = ({ label, value, onChange }: DateTimeFieldProps): R
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isNarrow }) => ({
   container: { gap: 6 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1 },
-});
+  row: { flexDirection: isNarrow ? 'column' : 'row', gap: SPACING.sm },
+  date: isNarrow ? {} : { flex: 1 },
+  time: { minWidth: '40%' },
+}));

@@ -6,9 +6,13 @@ import { useAccount } from '../../hooks/useAccount';
 
 interface DebriefFieldsProps {
   session: CoachingSession;
+  toTryHint?: string;
 }
 
-export const DebriefFields = ({ session: { id, debrief } }: DebriefFieldsProps): ReactElement => {
+export const DebriefFields = ({
+  session: { id, debrief },
+  toTryHint,
+}: DebriefFieldsProps): ReactElement => {
   const { coachingSessions } = useAccount().stores;
 
   const saveDebrief = (changes: Partial<Debrief>): Promise<void> =>
@@ -25,7 +29,7 @@ export const DebriefFields = ({ session: { id, debrief } }: DebriefFieldsProps):
       <AutosaveTextField
         label="One thing to try next time"
         placeholder="Small enough to remember"
-        hint="You’ll see this when you start your next session."
+        hint={toTryHint}
         initialText={debrief?.toTry ?? ''}
         onSave={toTry => saveDebrief({ toTry })}
       />

@@ -1,5 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AutosaveTextField } from '../../components/AutosaveTextField';
@@ -35,7 +35,7 @@ export const EndSessionDialog = ({
     <ConfirmDialog
       isVisible
       isDestructive
-      icon={Trash2}
+      icon={Trash}
       title="Discard this session?"
       message="Its time and notes are deleted, and it won’t count in your practice log."
       confirmLabel="Discard"

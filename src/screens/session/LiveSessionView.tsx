@@ -10,7 +10,6 @@ import { getCurrentPhase } from '../../domain/liveSession';
 import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { EndSessionDialog } from './EndSessionDialog';
-import { getSessionTitle } from './formatSession';
 import { LiveTextRows } from './LiveTextRows';
 import { LiveTextSheet } from './LiveTextSheet';
 import { PhaseButtons } from './PhaseButtons';
@@ -48,7 +47,7 @@ export const LiveSessionView = ({ session }: LiveSessionViewProps): ReactElement
       header={
         <>
           <BackHeader
-            title={getSessionTitle(session)}
+            title={clientAlias ?? 'Session'}
             actions={
               <Button
                 label="End"

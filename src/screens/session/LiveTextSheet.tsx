@@ -5,10 +5,11 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { TextField } from '../../components/TextField';
-import { hasText } from '../../domain/coachingSession';
 import type { LiveTextField } from '../../domain/liveSession';
+import { hasText } from '../../domain/textLimit';
 import { useAccount } from '../../hooks/useAccount';
 import { useAutosaveText } from '../../hooks/useAutosaveText';
+import { useHasFailedWrites } from '../../hooks/useHasFailedWrites';
 import { SESSION_TEXT_FIELDS } from './sessionTextFields';
 
 interface LiveTextSheetProps {
@@ -25,6 +26,7 @@ export const LiveTextSheet = ({
   onClose,
 }: LiveTextSheetProps): ReactElement => {
   const { sessionGuide } = useAccount();
+  const hasFailedWrites = useHasFailedWrites();
   const input = useAutosaveText(initialText, text => sessionGuide.saveText(field, text));
   const { label, placeholder } = SESSION_TEXT_FIELDS[field];
 
@@ -36,7 +38,7 @@ export const LiveTextSheet = ({
         label={label}
         isLabelHidden
         placeholder={placeholder}
-        hint="Saved on this phone as you type."
+        hint={hasFailedWrites ? undefined : 'Saved on this phone as you type.'}
         multiline
         autoFocus
         style={[styles.input, field === 'notes' && styles.notes]}

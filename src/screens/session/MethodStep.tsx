@@ -98,7 +98,7 @@ const useStyles = createStyles(({ colors }) => ({
   texts: { flex: 1 },
   chevron: { alignSelf: 'center' },
   questions: {
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingLeft: SPACING.lg + MARKER_SIZE + SPACING.md,
     paddingRight: SPACING.lg,
     paddingBottom: SPACING.md,

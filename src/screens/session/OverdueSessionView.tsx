@@ -2,7 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Pointer from 'lucide-react-native/icons/pointer';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
@@ -99,7 +99,7 @@ export const OverdueSessionView = ({ session }: OverdueSessionViewProps): ReactE
       )}
       <ListGroup>
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           tone="danger"
           title="It never took place"
           onPress={() => setIsDiscarding(true)}

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { Typography } from '../../components/Typography';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 
 interface PhaseQuestionsProps {
   questions: string[];
@@ -12,6 +13,7 @@ interface PhaseQuestionsProps {
 export const PhaseQuestions = memo(function PhaseQuestions({
   questions,
 }: PhaseQuestionsProps): ReactElement | null {
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   if (questions.length === 0) return null;
 
@@ -19,7 +21,7 @@ export const PhaseQuestions = memo(function PhaseQuestions({
     <Card isPadded={false} style={styles.card}>
       {questions.map((question, index) => (
         <View key={index} style={[styles.row, index > 0 && styles.divided]}>
-          <Typography variant="title" weight="medium">
+          <Typography variant={isNarrow ? 'cardTitle' : 'title'} weight="medium">
             {question}
           </Typography>
         </View>

@@ -21,7 +21,7 @@ interface PhaseSelectorProps {
 /** The segmented phase bar with the current phase's name. A tap offers every phase. */
 export const PhaseSelector = ({ session }: PhaseSelectorProps): ReactElement => {
   const { sessionGuide } = useAccount();
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   // The times are shown only in the sheet, so a closed selector ignores the ticks.
@@ -45,14 +45,14 @@ export const PhaseSelector = ({ session }: PhaseSelectorProps): ReactElement => 
               style={[
                 styles.segment,
                 { flex: plannedSec },
-                Boolean(phaseTimes[index]) && styles.visited,
+                index !== phaseIndex && !phaseTimes[index] && styles.unvisited,
                 index === phaseIndex && styles.current,
               ]}
             />
           ))}
         </View>
         <View style={styles.titleRow}>
-          <Typography variant="screenTitle" style={styles.name}>
+          <Typography variant={isNarrow ? 'title' : 'screenTitle'} style={styles.name}>
             {name}
           </Typography>
           <View style={styles.position}>
@@ -82,9 +82,10 @@ export const PhaseSelector = ({ session }: PhaseSelectorProps): ReactElement => 
 const useStyles = createStyles(({ colors }) => ({
   selector: { gap: SPACING.sm, paddingTop: SPACING.xs },
   bar: { height: 10, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  segment: { height: 4, borderRadius: RADII.round, backgroundColor: colors.track },
-  visited: { backgroundColor: colors.primary },
-  current: { height: 10, backgroundColor: colors.primary },
+  segment: { height: 4, borderRadius: RADII.round, backgroundColor: colors.primary },
+  // `track` is too faint on the screen's background.
+  unvisited: { backgroundColor: colors.borderStrong, opacity: 0.4 },
+  current: { height: 10 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,7 +15,7 @@ interface PhaseTimerProps {
 
 const LONG_TIME_LENGTH = 6;
 const RING_SIZE = 160;
-/** Leaves room for the questions in a short window. */
+/** Leaves room for the questions in a short window, and for the buttons in a narrow one. */
 const COMPACT_RING_SIZE = 120;
 const COMPACT_WINDOW_HEIGHT = 740;
 
@@ -28,8 +28,9 @@ const getAppearance = (
 };
 
 export const PhaseTimer = ({ session }: PhaseTimerProps): ReactElement => {
-  const { fontScale } = useTheme();
-  const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_RING_SIZE : RING_SIZE;
+  const { fontScale, isNarrow } = useTheme();
+  const { height } = useWindowDimensions();
+  const size = isNarrow || height < COMPACT_WINDOW_HEIGHT ? COMPACT_RING_SIZE : RING_SIZE;
   const remainingSec = useSessionClock(now => getPhaseRemainingSec(session, now));
   const isOvertime = remainingSec <= 0;
   const { caption, color } = getAppearance(session.isPaused, isOvertime);

@@ -3,7 +3,7 @@ import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
 import { PressableArea } from '../../components/PressableArea';
 import { Typography } from '../../components/Typography';
-import { hasText } from '../../domain/coachingSession';
+import { hasText } from '../../domain/textLimit';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';

@@ -12,7 +12,7 @@ import {
 import { useNow } from '../../hooks/useNow';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { SPACING } from '../../theme/spacing';
-import { getGroupTitle, type Grouping } from './formatSession';
+import { describeGroup, describeTotals, getGroupTitle, type Grouping } from './formatSession';
 import { PhaseSharesChart } from './PhaseSharesChart';
 import { PracticeLogTabs, type PracticeLogTab } from './PracticeLogTabs';
 import { PracticeTotalsCard } from './PracticeTotalsCard';
@@ -35,6 +35,7 @@ export const PracticeLog = ({ sessions }: PracticeLogProps): ReactElement => {
     return tab === 'clients' ? clientGroups : [];
   }, [tab, sessions, clientGroups]);
 
+  const totals = getPracticeTotals(clientGroups);
   const grouping: Grouping = tab === 'months' ? 'months' : 'clients';
   const openGroup = groups.find(group => group.key === openGroupKey);
   const maxGroupSec = Math.max(1, ...groups.map(group => group.totalSec));
@@ -63,8 +64,6 @@ export const PracticeLog = ({ sessions }: PracticeLogProps): ReactElement => {
         contentContainerStyle={[padding, styles.list]}
         ListHeaderComponent={
           <View style={styles.header}>
-            <PracticeTotalsCard totals={getPracticeTotals(clientGroups)} />
-
             {openGroup && (
               <SectionHeader
                 title={getGroupTitle(openGroup, grouping)}
@@ -72,6 +71,10 @@ export const PracticeLog = ({ sessions }: PracticeLogProps): ReactElement => {
                 onAction={() => setOpenGroupKey(undefined)}
               />
             )}
+            <PracticeTotalsCard
+              totalSec={(openGroup ?? totals).totalSec}
+              description={openGroup ? describeGroup(openGroup, grouping) : describeTotals(totals)}
+            />
             {tab === 'phases' && <PhaseSharesChart sessions={sessions} />}
           </View>
         }

@@ -2,28 +2,30 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GradientView } from '../../components/GradientView';
 import { Typography } from '../../components/Typography';
-import type { PracticeTotals } from '../../domain/practiceLog';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
-import { formatCount } from '../../utils/formatText';
 import { formatDuration } from './formatSession';
 
 interface PracticeTotalsCardProps {
-  totals: PracticeTotals;
+  totalSec: number;
+  description: string;
 }
 
-export const PracticeTotalsCard = ({ totals }: PracticeTotalsCardProps): ReactElement => (
+export const PracticeTotalsCard = ({
+  totalSec,
+  description,
+}: PracticeTotalsCardProps): ReactElement => (
   <GradientView accessible style={styles.card}>
     <View>
       <Typography variant="overline" color="onFill">
         Time coached
       </Typography>
       <Typography variant="screenTitle" color="onFill" isTabular>
-        {formatDuration(totals.totalSec)}
+        {formatDuration(totalSec)}
       </Typography>
     </View>
     <Typography variant="cardTitle" color="onFill" isTabular>
-      {`${formatCount(totals.sessionCount, 'session')} · ${formatCount(totals.clientCount, 'client')}`}
+      {description}
     </Typography>
   </GradientView>
 );

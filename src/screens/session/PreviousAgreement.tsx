@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import type { CoachingSession } from '../../domain/coachingSession';
-import { hasText } from '../../domain/coachingSession';
+import { hasText } from '../../domain/textLimit';
 import { useNow } from '../../hooks/useNow';
 import { formatDay } from '../../utils/formatDates';
 import { ReminderPanel } from './ReminderPanel';

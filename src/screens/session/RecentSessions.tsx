@@ -25,7 +25,7 @@ export const RecentSessions = memo(function RecentSessions({
         actionLabel={sessions.length > 0 ? 'See all' : undefined}
         onAction={() => navigation.navigate('SessionHistory')}
       />
-      {status !== 'ready' && <SessionsFallback status={status} />}
+      {status !== 'ready' && <SessionsFallback status={status} isInline />}
       {status === 'ready' && (
         <ListGroup footer="Sessions and their notes stay on this phone.">
           {sessions.slice(0, RECENT_SESSION_COUNT).map(session => (

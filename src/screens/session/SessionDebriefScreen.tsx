@@ -45,7 +45,10 @@ export const SessionDebriefScreen = ({
           <Typography>Two lines while it’s fresh. They go into your diary.</Typography>
         </View>
         <Card style={styles.card}>
-          <DebriefFields session={session} />
+          <DebriefFields
+            session={session}
+            toTryHint="You’ll see this when you start your next session."
+          />
         </Card>
       </Screen>
     )}

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
@@ -47,7 +47,7 @@ export const SessionDetailScreen = ({
               title="Summary"
               actions={
                 <IconButton
-                  icon={Trash2}
+                  icon={Trash}
                   label="Delete session"
                   onPress={() => setIsDeleting(true)}
                 />
@@ -76,7 +76,7 @@ export const SessionDetailScreen = ({
           <ConfirmDialog
             isVisible={isDeleting}
             isDestructive
-            icon={Trash2}
+            icon={Trash}
             title="Delete this session?"
             message="Its notes and debrief are deleted with it, for good. Seals you have earned stay."
             confirmLabel="Delete"

@@ -4,10 +4,8 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import type { SessionGroup } from '../../domain/practiceLog';
-import { getPracticeTotals, groupSessionsByClient } from '../../domain/practiceLog';
 import { SPACING } from '../../theme/spacing';
-import { formatCount } from '../../utils/formatText';
-import { formatDuration, getGroupTitle, type Grouping } from './formatSession';
+import { describeGroup, formatDuration, getGroupTitle, type Grouping } from './formatSession';
 
 interface SessionGroupRowProps {
   group: SessionGroup;
@@ -16,13 +14,6 @@ interface SessionGroupRowProps {
   maxSec: number;
   onPress: () => void;
 }
-
-const describeGroup = ({ sessions }: SessionGroup, grouping: Grouping): string => {
-  const sessionCount = formatCount(sessions.length, 'session');
-  if (grouping === 'clients') return sessionCount;
-  const { clientCount } = getPracticeTotals(groupSessionsByClient(sessions));
-  return `${sessionCount} · ${formatCount(clientCount, 'client')}`;
-};
 
 export const SessionGroupRow = ({
   group,

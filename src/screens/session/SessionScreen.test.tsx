@@ -61,3 +61,16 @@ test('the practice log has phase averages for a user without a training', async 
   await advanceTime();
   expect(screen.getByLabelText('Open: Your average 25%, The method 17%')).toBeOnTheScreen();
 });
+
+test('an opened client in the practice log shows that client’s totals', async () => {
+  await renderScreen('SessionHistory', {
+    arrange: ({ stores }) =>
+      stores.coachingSessions.updateAll(['Anna', 'Ben'], (_, id) =>
+        buildCoachingSession({ id, clientAlias: id })
+      ),
+  });
+  fireEvent.press(screen.getByRole('radio', { name: 'Clients' }));
+  await pressButton(/^Anna/);
+  expect(screen.getByText('1 session')).toBeOnTheScreen();
+  expect(screen.queryByText('2 sessions · 2 clients')).toBeNull();
+});

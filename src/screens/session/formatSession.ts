@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import type { CoachingSession } from '../../domain/coachingSession';
-import type { SessionGroup } from '../../domain/practiceLog';
-import { formatMinutes } from '../../utils/formatText';
+import type { PracticeTotals, SessionGroup } from '../../domain/practiceLog';
+import { getPracticeTotals, groupSessionsByClient } from '../../domain/practiceLog';
+import { formatCount, formatMinutes } from '../../utils/formatText';
 
 export type Grouping = 'months' | 'clients';
 
@@ -9,6 +10,14 @@ export const getGroupTitle = ({ latestSession }: SessionGroup, grouping: Groupin
   grouping === 'months'
     ? format(latestSession.startedAt, 'MMMM yyyy')
     : latestSession.clientAlias || 'No alias';
+
+export const describeTotals = ({ sessionCount, clientCount }: PracticeTotals): string =>
+  `${formatCount(sessionCount, 'session')} · ${formatCount(clientCount, 'client')}`;
+
+export const describeGroup = ({ sessions }: SessionGroup, grouping: Grouping): string =>
+  grouping === 'months'
+    ? describeTotals(getPracticeTotals(groupSessionsByClient(sessions)))
+    : formatCount(sessions.length, 'session');
 
 export const getSessionTitle = ({ clientAlias }: Pick<CoachingSession, 'clientAlias'>): string =>
   clientAlias || 'Coaching session';

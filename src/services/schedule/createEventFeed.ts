@@ -53,7 +53,7 @@ export const createEventFeed = (
     serverEventsByRunId.delete(runId);
   };
 
-  const followPurchasedRuns = async (): Promise<void> => {
+  const syncRunSubscriptions = async (): Promise<void> => {
     // The cache comes first: a moved event is recognized by comparison with it.
     await events.load();
     if (lifecycle.isDisposed() || !catalog.courses.getItems()) return;
@@ -70,7 +70,7 @@ export const createEventFeed = (
     }
   };
 
-  const handleRunsChange = (): void => runDetached('Following runs', followPurchasedRuns());
+  const handleRunsChange = (): void => runDetached('Subscribing to events', syncRunSubscriptions());
   lifecycle.onStart(handleRunsChange);
   lifecycle.onDispose(catalog.courses.subscribe(handleRunsChange));
   lifecycle.onDispose(() => [...subscriptionsByRunId.keys()].forEach(unsubscribeFromRun));
