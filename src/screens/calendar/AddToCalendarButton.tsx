@@ -11,14 +11,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import type { CalendarExportResult } from '../../services/schedule/createCalendarExport';
 import { logWarning } from '../../utils/logWarning';
-import { runDetached } from '../../utils/runDetached';
 
 interface AddToCalendarButtonProps {
   event: CalendarEvent;
 }
 
 export const AddToCalendarButton = ({ event }: AddToCalendarButtonProps): ReactElement => {
-  const { schedule, services } = useAccount();
+  const { schedule } = useAccount();
   const { calendarExport } = schedule;
   const isAdded = useRecordStore(calendarExport.records, state => state.records.has(event.id));
   const [status, setStatus] = useState<CalendarExportResult | 'pending' | 'failed'>();
@@ -46,12 +45,7 @@ export const AddToCalendarButton = ({ event }: AddToCalendarButtonProps): ReactE
         onPress={addEvent}
       />
       {status === 'permissionDenied' && (
-        <PermissionNotice
-          message="Waymark needs full calendar access to add this event and update it if it moves. Allow it, then try again."
-          onOpenSettings={() =>
-            runDetached('Opening settings', services.links.openSystemSettings())
-          }
-        />
+        <PermissionNotice message="Waymark needs full calendar access to add this event and update it if it moves. Allow it, then try again." />
       )}
       {status === 'noCalendar' && (
         <NoticeStrip

@@ -18,7 +18,6 @@ import { useNow } from '../../hooks/useNow';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { useResource } from '../../hooks/useResource';
 import { useSettings } from '../../hooks/useSettings';
-import { runDetached } from '../../utils/runDetached';
 import { AnswerForm } from '../prompt/AnswerForm';
 import { PromptLabel } from '../prompt/PromptLabel';
 
@@ -50,7 +49,7 @@ export const QuestionCard = (): ReactElement | null => {
         tone="warning"
         message="Can’t open your answers right now."
         actionLabel="Try again"
-        onAction={() => runDetached('Loading answers', stores.promptAnswers.load())}
+        onAction={stores.promptAnswers.load}
       />
     );
   }

@@ -12,7 +12,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { useResource } from '../../hooks/useResource';
 import type { ScreenProps } from '../../types/navigation';
-import { runDetached } from '../../utils/runDetached';
 import { AnswerForm } from './AnswerForm';
 import { PromptLabel } from './PromptLabel';
 
@@ -39,11 +38,8 @@ export const PromptScreen = ({ route, navigation }: ScreenProps<'Prompt'>): Reac
     );
   }
 
-  const retryLoading = (): void =>
-    runDetached(
-      'Loading the question',
-      Promise.all([schedule.refresh(), stores.promptAnswers.load()])
-    );
+  const retryLoading = (): Promise<unknown> =>
+    Promise.all([schedule.refresh(), stores.promptAnswers.load()]);
 
   const renderPlaceholder = (): ReactElement => {
     if (prompts && !prompt) {

@@ -27,7 +27,7 @@ export const MethodOverview = memo(function MethodOverview({
         <NoticeStrip
           message="The method isn’t on this phone yet. Connect once to get it. Until then, a session has a timer and notes."
           actionLabel="Try again"
-          onAction={() => void sessionGuide.method.refresh()}
+          onAction={() => sessionGuide.method.refresh()}
         />
       )}
       {phases?.length === 0 && (

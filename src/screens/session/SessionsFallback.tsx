@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { ReadErrorState } from '../../components/ReadErrorState';
 import { useAccount } from '../../hooks/useAccount';
-import { runDetached } from '../../utils/runDetached';
 import { RowsSkeleton } from './RowsSkeleton';
 
 interface SessionsFallbackProps {
@@ -16,7 +15,6 @@ export const SessionsFallback = ({
   isInline = false,
 }: SessionsFallbackProps): ReactElement => {
   const { coachingSessions } = useAccount().stores;
-  const retryLoading = (): void => runDetached('Loading sessions', coachingSessions.load());
 
   if (status === 'loading') return <RowsSkeleton label="Loading your sessions" rowCount={3} />;
   return isInline ? (
@@ -24,9 +22,9 @@ export const SessionsFallback = ({
       tone="warning"
       message="Can’t open your sessions right now. Nothing is lost."
       actionLabel="Try again"
-      onAction={retryLoading}
+      onAction={coachingSessions.load}
     />
   ) : (
-    <ReadErrorState subject="sessions" onRetry={retryLoading} />
+    <ReadErrorState subject="sessions" onRetry={coachingSessions.load} />
   );
 };

@@ -1,5 +1,6 @@
 import { createTestServices } from '../../../test/createTestServices';
 import { flushPromises, openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
+import { buildSessionSeries, saveSessions } from '../../../test/progressBuilders';
 import { buildMethod, MINUTE_MS } from '../../../test/sessionBuilders';
 import {
   advanceMinutes,
@@ -187,4 +188,16 @@ test('adding a session again after a full disk stores one record', async () => {
   expect(await listSessions(await relaunchAccount(account))).toMatchObject([
     { ...period, phaseTimes: [] },
   ]);
+});
+
+test('awards no practice seal for a 25th session that could not be stored', async () => {
+  const account = await startTestSession();
+  await saveSessions(account, buildSessionSeries(24));
+  await advanceMinutes(10);
+  account.services.storage.faults.isDiskFull = true;
+
+  await expect(account.sessionGuide.endSession()).rejects.toThrow('full');
+  await flushPromises();
+
+  expect(account.seals.store.get('practice:25')).toBeUndefined();
 });

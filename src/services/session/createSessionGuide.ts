@@ -69,15 +69,8 @@ export const createSessionGuide = (context: AccountContext, catalog: Catalog): S
   const clearLiveSession = (): void =>
     runDetached('Clearing the live session', liveSession.set(null));
 
-  const insertRecord = async (record: CoachingSession): Promise<void> => {
-    await coachingSessions.load();
-    try {
-      await coachingSessions.save(record.id, record);
-    } catch (error) {
-      await coachingSessions.remove(record.id);
-      throw error;
-    }
-  };
+  const insertRecord = (record: CoachingSession): Promise<void> =>
+    coachingSessions.insert(record.id, record);
 
   /** A kill between the two writes of `endSession` leaves both the record and the live session. */
   const clearEndedSession = async (): Promise<void> => {
