@@ -6,6 +6,7 @@ import { openLesson } from '../support/courseActions';
 import { createParticipant, createUniqueId, writeServerProgress } from '../support/participants';
 import { createCourseParticipant, PASTED_MARKDOWN } from '../support/testCourses';
 import { test, waitForSealToast } from './fixtures';
+import { waitForVideoFrame } from './waitForVideoFrame';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
@@ -38,6 +39,7 @@ test('a course in progress', async ({ page, launchApp, capture }) => {
   await capture('course', FULL_HEIGHT);
   await openLesson(page, 2, 'Questions that open a door');
   await expect(page.getByRole('heading', { name: 'Three tests' })).toBeVisible();
+  await waitForVideoFrame(page);
   await capture('lesson');
   await capture('lesson-full', FULL_HEIGHT);
   await tapButton(page, 'Mark complete');

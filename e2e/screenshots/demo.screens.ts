@@ -3,10 +3,10 @@ import { DEMO_EMAILS } from '../../dev/environment';
 import { LOGIN_ACCOUNTS } from '../../dev/school/accounts';
 import { openTab, tapButton } from '../support/appActions';
 import { openLesson } from '../support/courseActions';
-import { waitForPosition } from '../support/playerActions';
 import { openProgress, writeLocalStudyDays } from '../support/progressActions';
 import { startSession } from '../support/sessionActions';
 import { test, waitForSealToast } from './fixtures';
+import { waitForVideoFrame } from './waitForVideoFrame';
 
 // These scenarios share the demo accounts, so they change nothing on the server.
 
@@ -23,7 +23,7 @@ test('demo student', async ({ page, capture, launchApp }) => {
   await openTab(page, 'Course');
   await capture('demo-course');
   await openLesson(page, 2, 'Questions that open a door');
-  await waitForPosition(page, 300);
+  await waitForVideoFrame(page);
   await capture('demo-lesson');
   await tapButton(page, 'Back');
   await openTab(page, 'Calendar');

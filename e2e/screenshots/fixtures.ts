@@ -26,7 +26,7 @@ const findSeriousViolations = async (page: Page) => {
 /** Waits until the toast about seals from earlier study has come and gone. */
 export const waitForSealToast = async (page: Page) => {
   const toast = page.getByText('from earlier study');
-  await expect(toast).toBeInViewport();
+  await expect(toast).toBeInViewport({ ratio: 1 });
   await expect(toast).not.toBeInViewport();
 };
 

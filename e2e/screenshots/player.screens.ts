@@ -6,6 +6,7 @@ import { writeLocalRecords } from '../support/localRecords';
 import { createParticipant, writeServerProgress } from '../support/participants';
 import { getVideoPlayer, tapPlayerButton, waitForPosition } from '../support/playerActions';
 import { test } from './fixtures';
+import { waitForVideoFrame } from './waitForVideoFrame';
 
 const LESSON_TITLE = 'What coaching is, and what it is not';
 
@@ -14,7 +15,7 @@ test('lesson player', async ({ page, capture, launchApp, viewport }) => {
   await writeServerProgress(participant.uid, 'mastery-m1-l1', { positionSec: 312 });
   await launchApp(participant);
   await openLesson(page, 1, LESSON_TITLE);
-  await waitForPosition(page, 312);
+  await waitForVideoFrame(page);
   await tapPlayerButton(page, /^Speed/);
   await capture('player-speed');
   await page.getByRole('radio', { name: '1.25×' }).click();

@@ -1,3 +1,4 @@
+import { sumBy } from '../utils/sumBy';
 import type { Course, Lesson } from './course';
 import { listLessons } from './course';
 import type { LessonProgress } from './lessonProgress';
@@ -15,7 +16,7 @@ export const countCompletedLessons = (lessons: Lesson[], rows: ProgressRows): nu
   lessons.filter(lesson => rows.get(lesson.id)?.completed).length;
 
 export const sumDurationSec = (lessons: Lesson[]): number =>
-  lessons.reduce((total, lesson) => total + (lesson.videoUrl ? lesson.durationSec : 0), 0);
+  sumBy(lessons, lesson => (lesson.videoUrl ? lesson.durationSec : 0));
 
 /** The lesson with the greatest time, and the last of them on a tie. */
 const findLatestLesson = (

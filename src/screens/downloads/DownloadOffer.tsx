@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import type { Lesson } from '../../domain/course';
 import { getWaitReason } from '../../domain/download';
+import { joinDetails } from '../../domain/lessonLabels';
 import { hasSpaceFor } from '../../domain/mediaFile';
 import { useAccount } from '../../hooks/useAccount';
 import { useDownloadSize } from '../../hooks/useDownloadSize';
@@ -27,14 +28,11 @@ interface DownloadOfferProps {
 const describeContents = (lessons: Lesson[]): string => {
   const videoCount = lessons.filter(lesson => lesson.videoUrl).length;
   const attachmentCount = sumBy(lessons, lesson => lesson.attachments.length);
-  return (
-    [
-      videoCount > 0 && formatCount(videoCount, 'video'),
-      attachmentCount > 0 && formatCount(attachmentCount, 'attachment'),
-    ]
-      .filter(Boolean)
-      .join(' · ') || 'Text and images'
-  );
+  const contents = joinDetails([
+    videoCount > 0 && formatCount(videoCount, 'video'),
+    attachmentCount > 0 && formatCount(attachmentCount, 'attachment'),
+  ]);
+  return contents || 'Text and images';
 };
 
 /** Shows the size of the lessons that have no download yet, and queues them. */
@@ -76,7 +74,7 @@ export const DownloadOffer = ({ title, lessonIds, onClose }: DownloadOfferProps)
           value={sizeBytes === undefined ? unknownSizeText : formatBytes(sizeBytes)}
         />
         {availableBytes !== undefined && (
-          <ListRow title="Free on this phone" value={formatBytes(availableBytes)} />
+          <ListRow title="Free space" value={formatBytes(availableBytes)} />
         )}
       </ListGroup>
       {!hasSpaceFor(sizeBytes ?? 0, availableBytes) && (

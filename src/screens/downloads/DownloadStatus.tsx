@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Typography } from '../../components/Typography';
 import type { DownloadSummary } from '../../domain/download';
 import { isPending } from '../../domain/download';
+import { joinDetails } from '../../domain/lessonLabels';
 import { useAccount } from '../../hooks/useAccount';
 import { formatBytes } from '../../utils/formatBytes';
 import { describeDownload } from './describeDownload';
@@ -46,7 +47,7 @@ export const DownloadStatus = ({
     <>
       <DownloadSubject
         title={title}
-        detail={bytesTotal > 0 ? `${label} · ${formatBytes(bytesTotal)}` : label}
+        detail={joinDetails([label, bytesTotal > 0 && formatBytes(bytesTotal)])}
         icon={icon}
         tone={tone}
       />

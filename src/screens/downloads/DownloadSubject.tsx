@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile';
 import { Typography } from '../../components/Typography';
 import { SPACING } from '../../theme/spacing';
 import type { Tone } from '../../theme/tones';
+import { useTheme } from '../../theme/useTheme';
 
 interface DownloadSubjectProps {
   title: string;
@@ -19,17 +20,21 @@ export const DownloadSubject = ({
   detail,
   icon,
   tone,
-}: DownloadSubjectProps): ReactElement => (
-  <View style={styles.row}>
-    <IconTile icon={icon} tone={tone} size={48} />
-    <View style={styles.texts}>
-      <Typography variant="cardTitle">{title}</Typography>
-      <Typography variant="secondary" color="textMuted">
-        {detail}
-      </Typography>
+}: DownloadSubjectProps): ReactElement => {
+  const { isNarrow } = useTheme();
+
+  return (
+    <View style={styles.row}>
+      {!isNarrow && <IconTile icon={icon} tone={tone} size={48} />}
+      <View style={styles.texts}>
+        <Typography variant="cardTitle">{title}</Typography>
+        <Typography variant="secondary" color="textMuted">
+          {detail}
+        </Typography>
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

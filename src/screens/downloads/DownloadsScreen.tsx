@@ -9,7 +9,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useRecordStore } from '../../hooks/useRecordStore';
 import { DownloadList } from './DownloadList';
 import { DownloadsSkeleton } from './DownloadsSkeleton';
-import { runDownloadAction } from './runDownloadAction';
 
 export const DownloadsScreen = (): ReactElement => {
   const navigation = useNavigation();
@@ -29,10 +28,7 @@ export const DownloadsScreen = (): ReactElement => {
     <Screen header={header}>
       {status === 'loading' && <DownloadsSkeleton />}
       {status === 'error' && (
-        <ReadErrorState
-          subject="downloads"
-          onRetry={() => runDownloadAction(downloads.records.load())}
-        />
+        <ReadErrorState subject="downloads" onRetry={downloads.records.load} />
       )}
       {status === 'ready' && (
         <EmptyState

@@ -7,7 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { Toggle } from '../../components/Toggle';
+import { ToggleRow } from '../../components/ToggleRow';
 import { Typography } from '../../components/Typography';
 import type { Download } from '../../domain/download';
 import { useAccount } from '../../hooks/useAccount';
@@ -54,17 +54,12 @@ export const SpaceUsedCard = ({ records, onRemoveCompleted }: SpaceUsedCardProps
           )}
         </View>
       </View>
-      <ListRow
+      <ToggleRow
         title="Wi-Fi only"
         icon={Wifi}
         tone="neutral"
-        trailing={
-          <Toggle
-            label="Wi-Fi only"
-            value={wifiOnly}
-            onValueChange={value => changeSettings({ wifiOnly: value })}
-          />
-        }
+        value={wifiOnly}
+        onValueChange={value => changeSettings({ wifiOnly: value })}
       />
       {completedIds.length > 0 && (
         <ListRow

@@ -9,7 +9,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { DownloadFailure, DownloadSummary, WaitReason } from '../../domain/download';
 import type { Tone } from '../../theme/tones';
 
-export interface DownloadDescription {
+interface DownloadDescription {
   label: string;
   explanation: string;
   icon: LucideIcon;

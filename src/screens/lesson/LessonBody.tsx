@@ -41,7 +41,7 @@ export const LessonBody = memo(function LessonBody({
         tone="warning"
         message="The text of this lesson didn’t load."
         actionLabel="Try again"
-        onAction={() => void query.refetch()}
+        onAction={() => query.refetch()}
       />
     ) : (
       <NoticeStrip message="The text of this lesson will load when you’re back online." />

@@ -17,7 +17,6 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import { createRecordId } from '../../utils/createRecordId';
-import { runDetached } from '../../utils/runDetached';
 import { LessonNoteCard } from './LessonNoteCard';
 import { LessonNoteSheet } from './LessonNoteSheet';
 
@@ -72,7 +71,7 @@ export const LessonNotes = ({ lessonId }: LessonNotesProps): ReactElement | null
           tone="warning"
           message="This phone couldn’t read your notes just now."
           actionLabel="Try again"
-          onAction={() => runDetached('Loading lesson notes', stores.lessonNotes.load())}
+          onAction={stores.lessonNotes.load}
         />
       )}
       {status === 'ready' && notes.length === 0 && (

@@ -12,6 +12,7 @@ import { usePlayback } from '../../hooks/usePlayback';
 import { isWaitingForMedia } from '../../services/playback/playbackState';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { PodcastArtwork } from '../podcast/PodcastArtwork';
 import { getFailureMessage } from './failureMessages';
 import { MiniPlayerProgress } from './MiniPlayerProgress';
@@ -22,6 +23,7 @@ const ARTWORK_SIZE = 40;
 export const MiniPlayer = (): ReactElement | null => {
   const { playback } = useAccount();
   const navigation = useNavigation();
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const item = usePlayback(state => (state.hasStarted ? state.item : undefined));
   const isPlaying = usePlayback(state => state.isPlaying);
@@ -45,11 +47,8 @@ export const MiniPlayer = (): ReactElement | null => {
           onPress={openItem}
           style={styles.summary}
         >
-          {isLesson ? (
-            <IconTile icon={MonitorPlay} size={ARTWORK_SIZE} />
-          ) : (
-            <PodcastArtwork size={ARTWORK_SIZE} />
-          )}
+          {!isNarrow && isLesson && <IconTile icon={MonitorPlay} size={ARTWORK_SIZE} />}
+          {!isNarrow && !isLesson && <PodcastArtwork size={ARTWORK_SIZE} />}
           <View style={styles.texts}>
             <Typography variant="row" numberOfLines={1}>
               {item.title}

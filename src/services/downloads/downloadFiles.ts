@@ -1,7 +1,7 @@
 import type { MediaFile, MediaSource } from '../../domain/mediaFile';
 import { getFileDirectory, sumFileSizes } from '../../domain/mediaFile';
 import type { DownloadProgress, MediaFiles } from '../../types/mediaStore';
-import { sumBy } from '../../utils/sumBy';
+import { sumValues } from '../../utils/sumValues';
 import type { Cancellation } from './createCancellation';
 import { countReceivedBytes, inspectRemoteFile, verifyLocalFile } from './inspectMedia';
 import { assertSpaceFor, transferFile } from './transferFile';
@@ -50,7 +50,7 @@ export const downloadFiles = async (files: MediaFiles, job: DownloadJob): Promis
   const receivedBytes = await Promise.all(manifest.map(file => countReceivedBytes(files, file)));
   const getProgress = (): DownloadProgress => {
     const bytesTotal = sumFileSizes(manifest);
-    return { bytesDone: Math.min(sumBy(receivedBytes, Number), bytesTotal), bytesTotal };
+    return { bytesDone: Math.min(sumValues(receivedBytes), bytesTotal), bytesTotal };
   };
   const initialProgress = getProgress();
   job.onProgress(initialProgress);

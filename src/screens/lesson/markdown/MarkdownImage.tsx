@@ -67,7 +67,7 @@ export const MarkdownImage = ({
         icon={ImageOff}
         message={description ? `${reason}: ${description}` : reason}
         actionLabel={isOnline && isSupported ? 'Reload' : undefined}
-        onAction={() => void query.refetch()}
+        onAction={() => query.refetch()}
       />
     );
   }
