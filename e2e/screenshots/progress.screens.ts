@@ -122,6 +122,8 @@ test('ranking without a stored copy', async ({ page, capture, launchApp }) => {
   await capture('progress-ranking-loading');
   await expect(page.getByText('Can’t load the ranking')).toBeVisible();
   await capture('progress-ranking-failed');
+  await tapButton(page, 'Try again');
+  await capture('progress-ranking-retrying');
   await setOffline(page, true);
   await capture('progress-ranking-offline');
 });

@@ -44,6 +44,15 @@ test('sign-out with unsynced progress', async ({ page, capture, launchApp }) => 
   await capture('sign-out');
 });
 
+test('settings on a full disk', async ({ page, capture, launchApp }) => {
+  await launchApp(await createParticipant());
+  await tapButton(page, 'Settings');
+  await page.evaluate(() => (waymarkDevice.storage.faults.isDiskFull = true));
+  await page.getByRole('switch', { name: 'Event reminders' }).click();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await capture('settings-disk-full');
+});
+
 test('app lock', async ({ page, capture, launchApp }) => {
   await page.clock.install();
   await launchApp(await createParticipant(), { lockOn: true });

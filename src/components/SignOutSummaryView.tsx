@@ -29,6 +29,13 @@ export const SignOutSummaryView = ({ summary }: SignOutSummaryViewProps): ReactE
 
   return (
     <>
+      {/* First, so that large text cannot push it out of the dialog's viewport. */}
+      {summary.unsyncedLessonCount > 0 && (
+        <NoticeStrip
+          tone="warning"
+          message={`Your progress in ${formatCount(summary.unsyncedLessonCount, 'lesson')} hasn’t reached the school. Go online first to keep it.`}
+        />
+      )}
       {countLabels.length > 0 && (
         <View style={styles.list}>
           {countLabels.map(label => (
@@ -41,12 +48,7 @@ export const SignOutSummaryView = ({ summary }: SignOutSummaryViewProps): ReactE
           ))}
         </View>
       )}
-      {summary.unsyncedLessonCount > 0 ? (
-        <NoticeStrip
-          tone="warning"
-          message={`Your progress in ${formatCount(summary.unsyncedLessonCount, 'lesson')} hasn’t reached the school and will be lost. Connect to the internet first to keep it.`}
-        />
-      ) : (
+      {summary.unsyncedLessonCount === 0 && (
         <NoticeStrip tone="success" message="Your lesson progress is safe with the school." />
       )}
       {summary.isRankingChoiceUnsynced && (

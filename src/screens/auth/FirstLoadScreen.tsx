@@ -29,7 +29,7 @@ export const FirstLoadScreen = ({ hasFailed }: FirstLoadScreenProps): ReactEleme
           icon={CloudOff}
           tone="warning"
           title="Can’t load your trainings"
-          message="Waymark needs the internet once to fetch them. Check your connection and try again."
+          message="Waymark needs the internet once to fetch them. Check your connection."
         >
           <Button label="Try again" icon={RotateCw} isLoading={isRefreshing} onPress={onRefresh} />
         </EmptyState>

@@ -27,7 +27,7 @@ export const NoTrainingScreen = (): ReactElement => {
       <EmptyState
         icon={GraduationCap}
         title="No training yet"
-        message={`You’re signed in as ${email}. Once you join a training, it appears here.`}
+        message={`Once you join a training, it appears here. You’re signed in as\n${email}`}
         actionLabel="Visit the school’s website"
         actionIcon={ExternalLink}
         onAction={() => openUrl(services.config.websiteUrl)}

@@ -24,7 +24,7 @@ export const SignInScreen = ({ expiredEmail }: SignInScreenProps): ReactElement 
     </View>
     <SignInForm expiredEmail={expiredEmail} />
     <Typography variant="secondary" color="textBody" align="center">
-      Use the same account as on the school’s website.
+      Use your school website account.
     </Typography>
   </Screen>
 );

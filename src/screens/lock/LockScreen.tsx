@@ -23,7 +23,7 @@ export const LockScreen = (): ReactElement => {
           {isLocked ? 'Waymark is locked' : 'Waymark'}
         </Typography>
         {isLocked && !needsPassword && (
-          <Typography align="center">
+          <Typography align="center" style={styles.message}>
             Use your face, fingerprint or passcode to continue.
           </Typography>
         )}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl },
   brand: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xxl },
   title: { marginTop: SPACING.md },
+  message: { maxWidth: 280 },
   button: { alignSelf: 'center', minWidth: 220 },
 });

@@ -44,7 +44,7 @@ export const CelebrationDialog = ({
           {otherSealCount > 0 && (
             <Tag
               tone="accent"
-              label={`And ${formatCount(otherSealCount, 'more seal')} in Progress`}
+              label={`And ${formatCount(otherSealCount, 'more seal')}`}
               style={styles.tag}
             />
           )}

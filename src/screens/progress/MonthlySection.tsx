@@ -81,7 +81,7 @@ export const MonthlySection = ({ records }: MonthlySectionProps): ReactElement =
         onPress={() => void exportImage('share')}
       />
       <Typography variant="caption" weight="regular" align="center">
-        The image shows only these numbers: no names, notes or diary text.
+        The image holds no names, notes or diary text.
       </Typography>
     </>
   );

@@ -40,7 +40,7 @@ export const RankingListRow = ({ row, note }: RankingListRowProps): ReactElement
         isTabular
         style={styles.rank}
       >
-        {rank}
+        {rank ?? '–'}
       </Typography>
       {!isNarrow && (
         <View style={[styles.avatar, isLeading && styles.leadingAvatar, isMe && styles.ownAvatar]}>

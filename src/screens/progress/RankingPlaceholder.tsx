@@ -48,7 +48,7 @@ export const RankingPlaceholder = ({
       </Typography>
       <Typography variant="secondary" align="center">
         {isOnline
-          ? 'The school isn’t answering right now. Your points are safe.'
+          ? 'The school isn’t answering. Your points are safe.'
           : 'The ranking will appear as soon as you’re connected.'}
       </Typography>
       {isOnline && (
@@ -58,6 +58,7 @@ export const RankingPlaceholder = ({
           icon={RotateCw}
           isLoading={isPending}
           onPress={runAction}
+          style={styles.button}
         />
       )}
     </View>
@@ -68,5 +69,6 @@ const styles = StyleSheet.create({
   container: { padding: SPACING.lg, gap: SPACING.md },
   centered: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.xxl },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  button: { marginTop: SPACING.xs },
   score: { marginLeft: 'auto' },
 });

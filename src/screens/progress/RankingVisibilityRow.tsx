@@ -16,7 +16,7 @@ export const RankingVisibilityRow = (): ReactElement => {
     <Card isPadded={false}>
       <ToggleRow
         title="Hide me from the ranking"
-        description="While hidden, you keep earning points and only you see them."
+        description="You keep earning points, and only you see them."
         value={isHidden}
         onValueChange={ranking.setHidden}
       />
@@ -25,8 +25,8 @@ export const RankingVisibilityRow = (): ReactElement => {
           icon={Clock}
           message={
             isHidden
-              ? 'Waiting to sync. Others can still see you until then.'
-              : 'Waiting to sync. Others will see you again after that.'
+              ? 'Waiting to sync. Others can still see you.'
+              : 'Waiting to sync. Others can’t see you yet.'
           }
           style={styles.notice}
         />

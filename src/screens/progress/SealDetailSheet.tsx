@@ -36,9 +36,9 @@ export const SealDetailSheet = ({
           icon={isEarned ? Check : undefined}
           style={styles.tag}
         />
-        <Typography align="center">
+        <Typography align="center" style={styles.message}>
           {isEarned
-            ? `${earnedMessage}\nThis seal is yours to keep.`
+            ? `${earnedMessage} This seal is yours to keep.`
             : `${formatRemainingSteps(goal)} ${rule}`}
         </Typography>
       </View>
@@ -48,5 +48,6 @@ export const SealDetailSheet = ({
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  message: { maxWidth: 280 },
   tag: { alignSelf: 'center' },
 });

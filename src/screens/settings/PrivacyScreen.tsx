@@ -23,7 +23,7 @@ export const PrivacyScreen = (): ReactElement => (
         icon={NotebookPen}
         tone="success"
         title="Your diary"
-        description="Entries, Sunday reviews, answers and lesson notes"
+        description="Entries, reviews, answers and lesson notes"
       />
       <ListRow
         icon={MessagesSquare}

@@ -48,7 +48,7 @@ export const SyncStatusRow = (): ReactElement => {
           iconSize={20}
           variant="muted"
           label="Sync now"
-          isDisabled={status === 'uploading'}
+          isDisabled={isOnline && status === 'uploading'}
           onPress={progressSync.uploadNow}
         />
       }
