@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { Dimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useAccount } from '../hooks/useAccount';
+import { useHasFailedWrites } from '../hooks/useHasFailedWrites';
 import { NoticeStrip } from './NoticeStrip';
 import { showToast } from './showToast';
 import { cancelStorageFailureToast } from './storageFailureToast';
@@ -12,7 +12,7 @@ export const StorageFailureStrip = (): ReactElement | null => {
   const { storage } = useAccount();
   const navigation = useNavigation();
   const viewRef = useRef<View>(null);
-  const hasFailedWrites = useStore(storage.writeStatus, status => status.hasFailedWrites);
+  const hasFailedWrites = useHasFailedWrites();
   if (!hasFailedWrites) return null;
 
   const cancelToastIfInViewport = (): void =>
