@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { showToast } from '../components/showToast';
+import { useStorageFailureToast } from '../components/storageFailureToast';
 import { ThemedStatusBar } from '../components/ThemedStatusBar';
 import { ToastHost } from '../components/ToastHost';
 import { OpenAccountContext } from '../hooks/useAccount';
@@ -35,15 +35,7 @@ export const AccountRoot = ({ account, initialRoutes }: AccountRootProps): React
     return () => account.services.setColorScheme('system');
   }, [account, theme]);
 
-  useEffect(
-    () =>
-      account.storage.writeStatus.subscribe((status, previous) => {
-        if (status.hasFailedWrites && !previous.hasFailedWrites) {
-          showToast('Couldn’t save. This phone may be out of space.', 'danger');
-        }
-      }),
-    [account]
-  );
+  useStorageFailureToast(account.storage);
 
   return (
     <OpenAccountContext value={account}>
