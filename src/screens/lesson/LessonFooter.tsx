@@ -26,7 +26,7 @@ const MIN_LABELED_WIDTH = 340;
 export const LessonFooter = ({ location, onLessonChange }: LessonFooterProps): ReactElement => {
   const { lesson, nextLesson } = location;
   const navigation = useNavigation();
-  const { progressSync, services } = useAccount();
+  const { playback, progressSync, services } = useAccount();
   const { colors, fontScale } = useTheme();
   const window = useWindowDimensions();
   const styles = useStyles();
@@ -39,13 +39,18 @@ export const LessonFooter = ({ location, onLessonChange }: LessonFooterProps): R
     AccessibilityInfo.announceForAccessibility('Lesson completed');
   };
 
+  const openNextLesson = (nextLessonId: string): void => {
+    playback.skipToNextLesson(lesson.id);
+    onLessonChange(nextLessonId);
+  };
+
   const renderNextButton = (nextLessonId: string): ReactElement =>
     isCompact ? (
       <IconButton
         variant="surface"
         icon={ArrowRight}
         label="Next lesson"
-        onPress={() => onLessonChange(nextLessonId)}
+        onPress={() => openNextLesson(nextLessonId)}
         style={styles.compactButton}
       />
     ) : (
@@ -55,7 +60,7 @@ export const LessonFooter = ({ location, onLessonChange }: LessonFooterProps): R
         aria-label="Next lesson"
         icon={ArrowRight}
         iconPosition="trailing"
-        onPress={() => onLessonChange(nextLessonId)}
+        onPress={() => openNextLesson(nextLessonId)}
       />
     );
 

@@ -26,6 +26,18 @@ test('"Next lesson" crosses into the next module', async () => {
   expect(screen.getByText('Text of lesson 3.')).toBeVisible();
 });
 
+test('"Next lesson" continues running playback in that lesson', async () => {
+  const { account } = await renderLesson({ params: { lessonId: 'lesson-1', shouldPlay: true } });
+
+  await pressButton('Next lesson');
+  await advanceTime(100);
+
+  expect(account.playback.state.getState()).toMatchObject({
+    item: { id: 'lesson-2' },
+    isPlaying: true,
+  });
+});
+
 test('keeps a note open when autoplay starts the next lesson', async () => {
   await renderLesson({ params: { lessonId: 'lesson-1', startSec: 890, shouldPlay: true } });
   await pressButton('Add note');
