@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_USER } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
-import { buildCoachingSession } from '../../../test/sessionBuilders';
+import { buildCoachingSession, buildMethod } from '../../../test/sessionBuilders';
 import { pressButton } from '../../../test/userActions';
 
 test('starting a session pauses playback', async () => {
@@ -10,6 +10,14 @@ test('starting a session pauses playback', async () => {
   const pause = jest.spyOn(account.playback, 'pause');
   await pressButton('Start session');
   expect(pause).toHaveBeenCalledTimes(1);
+});
+
+test('the method shows the phase lengths of the running session', async () => {
+  await renderScreen('Session', {
+    services: createTestServices({ methodPhases: buildMethod() }),
+    arrange: ({ sessionGuide }) => sessionGuide.startSession({ clientAlias: '', plannedMin: 90 }),
+  });
+  expect(screen.getByRole('button', { name: /^Phase 2, Explore, 45 min/ })).toBeOnTheScreen();
 });
 
 test('a session can be timed when the method failed to load', async () => {

@@ -20,7 +20,8 @@ const DEFAULT_PLANNED_MIN = 60;
 export const SessionScreen = (): ReactElement => {
   const navigation = useNavigation();
   const { stores, sessionGuide } = useAccount();
-  const isLive = useStore(stores.liveSession, session => session !== null);
+  const livePlannedMin = useStore(stores.liveSession, session => session?.plannedMin);
+  const isLive = livePlannedMin !== undefined;
   const history = useSessionHistory();
   const refreshControl = useRefreshControl(() => sessionGuide.method.refresh());
   const [plannedMin, setPlannedMin] = useState(DEFAULT_PLANNED_MIN);
@@ -58,7 +59,7 @@ export const SessionScreen = (): ReactElement => {
           onPlannedMinChange={setPlannedMin}
         />
       )}
-      <MethodOverview plannedMin={plannedMin} />
+      <MethodOverview plannedMin={livePlannedMin ?? plannedMin} />
       <RecentSessions {...history} />
     </Screen>
   );
