@@ -17,6 +17,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { SPACING } from '../../theme/spacing';
+import { useTheme } from '../../theme/useTheme';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventFacts } from './EventFacts';
 import { EventReminders } from './EventReminders';
@@ -28,6 +29,7 @@ interface EventDetailsProps {
 
 export const EventDetails = ({ event }: EventDetailsProps): ReactElement => {
   const isPainted = useIsFirstFramePainted();
+  const { isNarrow } = useTheme();
   const is24Hour = useStore(useAccount().is24HourClock);
   const openUrl = useOpenUrl();
   const now = useNow();
@@ -39,7 +41,7 @@ export const EventDetails = ({ event }: EventDetailsProps): ReactElement => {
     <>
       <View style={styles.heading}>
         <EventTags event={event} now={now} />
-        <Typography role="heading" variant="statistic">
+        <Typography role="heading" variant={isNarrow ? 'section' : 'statistic'}>
           {event.title}
         </Typography>
       </View>
