@@ -69,6 +69,12 @@ describe('buildSnippet', () => {
     expect(snippet.text).toMatch(/^…(lorem|ipsum) .*…$/);
   });
 
+  test('ends at a word', () => {
+    const snippet = buildSnippet(`target ${filler}`, ['target']);
+
+    expect(snippet.text).toMatch(/ (lorem|ipsum)…$/);
+  });
+
   test('prefers the whole phrase to an earlier single term', () => {
     const snippet = buildSnippet(`question ${filler}an open question`, ['open', 'question']);
 

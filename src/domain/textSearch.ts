@@ -13,6 +13,8 @@ const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const SNIPPET_LENGTH = 160;
 const SNIPPET_PREFIX_LENGTH = 30;
+/** A snippet ends inside a longer word, such as a link or text in a script without spaces. */
+const MAX_WORD_LENGTH = 30;
 
 /** Letters that Unicode does not decompose, and punctuation that keyboards substitute. */
 const REPLACEMENTS: Record<string, string> = {
@@ -115,7 +117,11 @@ export const buildSnippet = (
     const spaceOffset = text.slice(start, matchIndex).search(/\s/);
     start = spaceOffset >= 0 ? start + spaceOffset : matchIndex;
   }
-  const end = start + SNIPPET_LENGTH;
+  let end = start + SNIPPET_LENGTH;
+  if (end < text.length) {
+    const spaceIndex = text.lastIndexOf(' ', end);
+    if (spaceIndex > end - MAX_WORD_LENGTH) end = spaceIndex;
+  }
   const excerpt = text
     .slice(start, end)
     .replace(/[\ud800-\udbff]$/, '')
