@@ -43,7 +43,7 @@ export const Timeline = memo(function Timeline({ records, todayKey }: TimelinePr
       renderItem={renderItem}
       initialNumToRender={3}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={padding}
       ListHeaderComponent={
         <>
