@@ -1,5 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { type BrowserDevice, createBrowserDevice } from './browser/createBrowserDevice';
 import { createDevelopmentServices } from './createDevelopmentServices';
@@ -9,6 +10,9 @@ declare global {
   /** The browser tests drive and inspect the fakes through this. */
   var waymarkDevice: BrowserDevice;
 }
+
+// Detaches inactive tabs, which is the default only on a phone.
+enableScreens();
 
 const device = createBrowserDevice();
 const services = createDevelopmentServices(device, browserLocalPersistence);

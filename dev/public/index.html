@@ -32,10 +32,6 @@
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;
       }
-      /* A phone detaches the inactive tabs; React Navigation's web fallback draws them underneath. */
-      div[style*='z-index: -1'] {
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>
