@@ -7,6 +7,7 @@ import { TextField } from '../../components/TextField';
 import type { LessonNote } from '../../domain/lessonNote';
 import { useAccount } from '../../hooks/useAccount';
 import { useAutosaveText } from '../../hooks/useAutosaveText';
+import { useHasFailedWrites } from '../../hooks/useHasFailedWrites';
 import { saveLessonNote } from '../../services/diary/saveWriting';
 import { formatClock } from '../../utils/formatText';
 
@@ -17,6 +18,7 @@ interface LessonNoteSheetProps {
 
 export const LessonNoteSheet = ({ note, onClose }: LessonNoteSheetProps): ReactElement => {
   const { stores, studyTracker } = useAccount();
+  const hasFailedWrites = useHasFailedWrites();
   // The text lives above the sheet, whose content the app lock unmounts.
   const textProps = useAutosaveText(note.text, text => {
     studyTracker.reportTouch();
@@ -34,7 +36,7 @@ export const LessonNoteSheet = ({ note, onClose }: LessonNoteSheetProps): ReactE
         multiline
         autoFocus
         placeholder="What do you want to remember?"
-        hint="Saved on this phone as you type."
+        hint={hasFailedWrites ? undefined : 'Saved on this phone as you type.'}
         style={styles.input}
         {...textProps}
       />
