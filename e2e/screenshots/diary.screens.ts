@@ -103,6 +103,10 @@ test('review and search', async ({ page, capture, launchApp }) => {
   await tapButton(page, /This week’s answers/);
   await capture('diary-review', { isFullHeight: true });
   await tapButton(page, 'Back');
+  await tapButton(page, 'Previous week');
+  await tapButton(page, /Sunday review/);
+  await capture('diary-review-past');
+  await tapButton(page, 'Back');
   await tapButton(page, 'Search the diary');
   await capture('diary-search-start');
   await page.getByRole('searchbox').fill('silence');

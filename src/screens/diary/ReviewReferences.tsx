@@ -40,7 +40,7 @@ export const ReviewReferences = memo(function ReviewReferences({
         icon={CalendarCheck}
         tone="accent"
         title={isCurrentWeek ? 'Last week’s review' : 'The week before'}
-        emptyMessage="Nothing written for the week before."
+        emptyMessage="No review written."
         responses={previousFields.filter(field => !isBlankText(field.text))}
       />
       <ResponseListCard
