@@ -11,8 +11,8 @@ import {
 } from '../../domain/seals';
 import { useCourses } from '../../hooks/useCourses';
 import { createStyles } from '../../theme/createStyles';
-import { SealDetailSheet } from './SealDetailSheet';
 import { SealCarousel } from './SealCarousel';
+import { SealDetailSheet } from './SealDetailSheet';
 import { SealSummaryRow } from './SealSummaryRow';
 import type { ProgressRecords } from './useProgressRecords';
 

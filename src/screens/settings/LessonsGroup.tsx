@@ -5,8 +5,8 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 
 export const LessonsGroup = (): ReactElement => {
   const navigation = useNavigation();

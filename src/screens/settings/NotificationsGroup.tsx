@@ -6,11 +6,11 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
+import { ToggleRow } from '../../components/ToggleRow';
 import type { NotificationType } from '../../domain/settings';
 import { useAccount } from '../../hooks/useAccount';
 import { useChangeSettings, useSettings } from '../../hooks/useSettings';
 import { NotificationPermissionRows } from './NotificationPermissionRows';
-import { ToggleRow } from '../../components/ToggleRow';
 
 const ROWS: { type: NotificationType; icon: LucideIcon; title: string; description: string }[] = [
   {

@@ -6,9 +6,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { PasswordCheckCard } from '../../components/PasswordCheckCard';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useSettings } from '../../hooks/useSettings';
-import { ToggleRow } from '../../components/ToggleRow';
 
 export const PrivacyGroup = (): ReactElement => {
   const navigation = useNavigation();
