@@ -16,7 +16,7 @@ export const RankingVisibilityRow = (): ReactElement => {
     <Card isPadded={false}>
       <ToggleRow
         title="Hide me from the ranking"
-        description="You still earn points. Only you see them."
+        description="You still earn points while hidden."
         value={isHidden}
         onValueChange={ranking.setHidden}
       />
