@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/spacing';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { Typography } from './Typography';
 
 interface BackHeaderProps {
@@ -12,23 +10,19 @@ interface BackHeaderProps {
 }
 
 /** The compact header of a stack screen, for the `header` of `Screen`. */
-export const BackHeader = ({ title, actions }: BackHeaderProps): ReactElement => {
-  const navigation = useNavigation();
-
-  return (
-    <View style={styles.header}>
-      <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
-      <View style={styles.title}>
-        {title ? (
-          <Typography role="heading" variant="section" numberOfLines={1}>
-            {title}
-          </Typography>
-        ) : null}
-      </View>
-      {actions}
+export const BackHeader = ({ title, actions }: BackHeaderProps): ReactElement => (
+  <View style={styles.header}>
+    <BackButton />
+    <View style={styles.title}>
+      {title ? (
+        <Typography role="heading" variant="section" numberOfLines={1}>
+          {title}
+        </Typography>
+      ) : null}
     </View>
-  );
-};
+    {actions}
+  </View>
+);
 
 const styles = StyleSheet.create({
   header: {

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, SPACING } from '../theme/spacing';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 import { SearchField } from './SearchField';
 
 interface SearchHeaderProps {
@@ -15,12 +13,11 @@ interface SearchHeaderProps {
 
 /** The back button and focused field of a search screen, for the `header` of `Screen`. */
 export const SearchHeader = (fieldProps: SearchHeaderProps): ReactElement => {
-  const navigation = useNavigation();
   const styles = useStyles();
 
   return (
     <View style={styles.header}>
-      <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
+      <BackButton />
       <View style={styles.field}>
         <SearchField {...fieldProps} autoFocus />
       </View>

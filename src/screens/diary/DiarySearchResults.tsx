@@ -75,7 +75,7 @@ export const DiarySearchResults = memo(function DiarySearchResults({
       )}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={padding}
