@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
 /**
@@ -16,7 +16,8 @@ export const useNow = (intervalMs = 60_000): number => {
       timer = setTimeout(handleTick, intervalMs - (Date.now() % intervalMs));
     };
     const handleTick = (): void => {
-      setNow(Date.now());
+      // Every mounted tab renders on a tick, which must not delay a tap or a keystroke.
+      startTransition(() => setNow(Date.now()));
       scheduleTick();
     };
     const unsubscribe = appState.subscribe(activity => {

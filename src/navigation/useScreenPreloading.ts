@@ -1,7 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { loadAsync as loadFonts } from 'expo-font';
 import { startTransition, useEffect } from 'react';
+import { getLessonParser } from '../domain/lessonMarkdown';
 import { useAccount } from '../hooks/useAccount';
 import { loadDiaryStores } from '../services/diary/preloadDiaryStores';
+import { ITALIC_FONT_ASSETS } from '../theme/italicFonts';
 import type { TabParams } from '../types/navigation';
 import { runDetached } from '../utils/runDetached';
 import { STACK_SCREEN_LOADERS } from './screenLoaders';
@@ -20,6 +23,7 @@ export const useScreenPreloading = (navigation: BottomTabBarProps['navigation'])
     const steps: (() => unknown)[] = [
       () => preloadTab('Course'),
       STACK_SCREEN_LOADERS.Lesson,
+      getLessonParser,
       () => preloadTab('Calendar'),
       () => loadDiaryStores(stores),
       () => preloadTab('Session'),
@@ -27,6 +31,7 @@ export const useScreenPreloading = (navigation: BottomTabBarProps['navigation'])
       STACK_SCREEN_LOADERS.DiaryEntry,
       STACK_SCREEN_LOADERS.Event,
       STACK_SCREEN_LOADERS.LiveSession,
+      () => loadFonts(ITALIC_FONT_ASSETS),
     ];
 
     const runNextStep = async (): Promise<void> => {

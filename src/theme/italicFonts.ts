@@ -7,7 +7,7 @@ export const ITALIC_FONT_FAMILIES = {
   semibold: 'Inter_600SemiBold_Italic',
 } as const;
 
-/** Only lesson text uses them, so they load with the first lesson and not at launch. */
+/** Only lesson text uses them, so launch does not wait for them. */
 export const ITALIC_FONT_ASSETS = {
   [ITALIC_FONT_FAMILIES.regular]: Inter_400Regular_Italic,
   [ITALIC_FONT_FAMILIES.semibold]: Inter_600SemiBold_Italic,
