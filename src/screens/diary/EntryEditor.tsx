@@ -3,7 +3,7 @@ import { createFreeEntry } from '../../domain/diaryEntry';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormatTime } from '../../hooks/useFormatTime';
 import { useNow } from '../../hooks/useNow';
-import { saveDiaryEntry } from '../../services/diary/saveWriting';
+import { saveDiaryEntry } from '../../services/diary/saveDiaryRecords';
 import { createRecordId } from '../../utils/createRecordId';
 import { formatDay } from '../../utils/formatDates';
 import { TextEditorPage } from './TextEditorPage';

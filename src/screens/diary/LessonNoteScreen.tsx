@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
-import { saveLessonNote } from '../../services/diary/saveWriting';
+import { saveLessonNote } from '../../services/diary/saveDiaryRecords';
 import type { ScreenProps } from '../../types/navigation';
 import { formatClock } from '../../utils/formatText';
 import { TextEditorPage } from './TextEditorPage';

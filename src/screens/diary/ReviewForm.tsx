@@ -13,7 +13,7 @@ import { isBlankText } from '../../domain/textLimit';
 import { createWeeklyReview, listReviewFields, setReviewField } from '../../domain/weeklyReview';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
-import { saveDiaryEntry } from '../../services/diary/saveWriting';
+import { saveDiaryEntry } from '../../services/diary/saveDiaryRecords';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { getWeekStartKey } from '../../utils/dateKeys';
 import { DeleteRecordButton } from './DeleteRecordButton';

@@ -8,7 +8,7 @@ import type { LessonNote } from '../../domain/lessonNote';
 import { useAccount } from '../../hooks/useAccount';
 import { useAutosaveText } from '../../hooks/useAutosaveText';
 import { useHasFailedWrites } from '../../hooks/useHasFailedWrites';
-import { saveLessonNote } from '../../services/diary/saveWriting';
+import { saveLessonNote } from '../../services/diary/saveDiaryRecords';
 import { formatClock } from '../../utils/formatText';
 
 interface LessonNoteSheetProps {

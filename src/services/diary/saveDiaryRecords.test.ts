@@ -1,7 +1,7 @@
 import { buildDiaryEntry, buildLessonNote } from '../../../test/diaryBuilders';
 import { openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
 import { createWeeklyReview, setReviewField } from '../../domain/weeklyReview';
-import { saveDiaryEntry, saveLessonNote } from './saveWriting';
+import { saveDiaryEntry, saveLessonNote } from './saveDiaryRecords';
 
 const readAfterRelaunch = async (account, storeName) => {
   const store = (await relaunchAccount(account)).stores[storeName];
