@@ -31,7 +31,7 @@ const validatePeriod = (period: ManualSession['period']): string | undefined =>
   getPeriodError(period, Date.now());
 
 export const AddSessionScreen = ({ navigation }: ScreenProps<'AddSession'>): ReactElement => {
-  const { sessionGuide } = useAccount();
+  const { sessionGuide, timeZoneWatcher } = useAccount();
   const { sessions } = useSessionHistory();
   const [defaultValues] = useState(createDefaultValues);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -42,6 +42,10 @@ export const AddSessionScreen = ({ navigation }: ScreenProps<'AddSession'>): Rea
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
 
   usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isDirty) return timeZoneWatcher.blockReload();
+  }, [isDirty, timeZoneWatcher]);
 
   useEffect(() => {
     if (!isSubmitSuccessful) return;

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_USER } from '../../../test/builders';
+import { simulateForeground } from '../../../test/calendarBuilders';
 import { createTestServices } from '../../../test/createTestServices';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
 import { buildCoachingSession, buildMethod } from '../../../test/sessionBuilders';
@@ -81,4 +82,15 @@ test('an opened client in the practice log shows that client’s totals', async 
   await pressButton(/^Anna/);
   expect(screen.getByText('1 session')).toBeOnTheScreen();
   expect(screen.queryByText('2 sessions · 2 clients')).toBeNull();
+});
+
+test('a time zone change does not reload the app under an unsaved past session', async () => {
+  const { services } = await renderScreen('AddSession');
+  fireEvent.changeText(screen.getByLabelText('Notes (optional)'), 'Half a note');
+  await advanceTime();
+
+  services.localization.timeZone = 'America/New_York';
+  await act(async () => simulateForeground(services));
+
+  expect(services.reloadApp).not.toHaveBeenCalled();
 });

@@ -19,7 +19,7 @@ import type { Ranking } from '../ranking/createRanking';
 import { createRanking } from '../ranking/createRanking';
 import type { Schedule } from '../schedule/createSchedule';
 import { createSchedule } from '../schedule/createSchedule';
-import { watchTimeZone } from '../schedule/watchTimeZone';
+import { type TimeZoneWatcher, watchTimeZone } from '../schedule/watchTimeZone';
 import type { SealTracker } from '../seals/createSealTracker';
 import { createSealTracker } from '../seals/createSealTracker';
 import type { SessionGuide } from '../session/createSessionGuide';
@@ -46,6 +46,7 @@ export interface Account extends AccountContext {
   seals: SealTracker;
   ranking: Ranking;
   appLock: AppLock;
+  timeZoneWatcher: TimeZoneWatcher;
 }
 
 /** Opens the account from storage alone. Requests begin at `lifecycle.start`. */
@@ -81,7 +82,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
   });
   const schedule = createSchedule(context, catalog);
   preloadDiaryStores(context);
-  watchTimeZone(
+  const timeZoneWatcher = watchTimeZone(
     context,
     () => playback.isPlaying() || downloads.isDownloading() || !!stores.liveSession.getState()
   );
@@ -94,6 +95,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
     studyTracker,
     downloads,
     podcast,
+    timeZoneWatcher,
     playback,
     schedule,
     notifications: createNotificationScheduler(context, { catalog, schedule }),

@@ -46,6 +46,17 @@ test('waits until a live session has ended', async () => {
   expect(services.reloadApp).toHaveBeenCalledTimes(1);
 });
 
+test('reloads once a block has been released', async () => {
+  const { services, timeZoneWatcher } = await openTestAccount();
+  const releaseBlock = timeZoneWatcher.blockReload();
+  simulateTravel(services);
+
+  releaseBlock();
+  simulateForeground(services);
+
+  expect(services.reloadApp).toHaveBeenCalledTimes(1);
+});
+
 test('does not reload while a change is only in memory', async () => {
   const { services, schedule } = await openTestAccount();
   services.storage.faults.isDiskFull = true;

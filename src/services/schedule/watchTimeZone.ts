@@ -1,6 +1,11 @@
 import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
 
+export interface TimeZoneWatcher {
+  /** Postpones the reload until the returned function is called. For a form with unsaved input. */
+  blockReload(): () => void;
+}
+
 /**
  * Hermes keeps the time zone that it started in. After the OS zone changes, this reloads the app
  * at the first sign-in or foreground at which no work and no unsaved change would be lost.
@@ -8,17 +13,27 @@ import type { AccountContext } from '../account/createAccountContext';
 export const watchTimeZone = (
   { services, storage, lifecycle }: AccountContext,
   isBusy: () => boolean
-): void => {
+): TimeZoneWatcher => {
+  let blockerCount = 0;
   let appliedTimeZone = services.localization.launchTimeZone;
 
   const reloadIfZoneChanged = (): void => {
     const timeZone = services.localization.getTimeZone();
     if (timeZone === null || timeZone === appliedTimeZone) return;
-    if (isBusy() || storage.writeStatus.getState().hasFailedWrites) return;
+    if (blockerCount > 0 || isBusy() || storage.writeStatus.getState().hasFailedWrites) return;
     appliedTimeZone = timeZone;
     runDetached('Reloading for the new time zone', services.reloadApp());
   };
 
   lifecycle.onStart(reloadIfZoneChanged);
   lifecycle.onForeground(reloadIfZoneChanged);
+
+  return {
+    blockReload: () => {
+      blockerCount++;
+      return () => {
+        blockerCount--;
+      };
+    },
+  };
 };
