@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
+import { runAfterPaint } from '../utils/runAfterPaint';
 
 /**
  * Follows `value` once the current frame is on screen, in an interruptible render. With
@@ -7,16 +8,7 @@ import { startTransition, useEffect, useState } from 'react';
 export const useValueAfterPaint = <Value>(value: Value, initialValue: Value): Value => {
   const [paintedValue, setPaintedValue] = useState(initialValue);
 
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setPaintedValue(value)));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [value]);
+  useEffect(() => runAfterPaint(() => startTransition(() => setPaintedValue(value))), [value]);
 
   return paintedValue;
 };

@@ -4,6 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Button } from '../../components/Button';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -15,7 +16,6 @@ import { formatDateTime } from '../../domain/eventText';
 import { parseMeetingUrl } from '../../domain/links';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
-import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { AddToCalendarButton } from './AddToCalendarButton';
@@ -28,7 +28,6 @@ interface EventDetailsProps {
 }
 
 export const EventDetails = ({ event }: EventDetailsProps): ReactElement => {
-  const isPainted = useIsFirstFramePainted();
   const { isNarrow } = useTheme();
   const is24Hour = useStore(useAccount().is24HourClock);
   const openUrl = useOpenUrl();
@@ -65,7 +64,11 @@ export const EventDetails = ({ event }: EventDetailsProps): ReactElement => {
           <Typography selectable>{description}</Typography>
         </>
       ) : null}
-      {phase === 'upcoming' && isPainted && <EventReminders event={event} now={now} />}
+      {phase === 'upcoming' && (
+        <AfterFirstFrame>
+          <EventReminders event={event} now={now} />
+        </AfterFirstFrame>
+      )}
     </>
   );
 };

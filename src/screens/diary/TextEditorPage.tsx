@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { BackHeader } from '../../components/BackHeader';
 import { NoticeStrip } from '../../components/NoticeStrip';
 import { Screen } from '../../components/Screen';
@@ -8,7 +9,6 @@ import { Typography } from '../../components/Typography';
 import { isBlankText } from '../../domain/textLimit';
 import { useAutosaveText } from '../../hooks/useAutosaveText';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/spacing';
 import { FONT_FAMILIES, getMaxFontSizeMultiplier } from '../../theme/typography';
@@ -39,13 +39,11 @@ export const TextEditorPage = ({
   const bottomInset = useBottomInset();
   const { value, error, onChangeText } = useAutosaveText(initialText, onSave);
 
-  const isPainted = useIsFirstFramePainted();
-
-  const actions = isPainted && !isBlankText(value) && (
-    <>
+  const actions = !isBlankText(value) && (
+    <AfterFirstFrame>
       <SaveStatus />
       <DeleteRecordButton recordName={recordName} onDelete={onDelete} />
-    </>
+    </AfterFirstFrame>
   );
 
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { FreshnessStrip } from '../../components/FreshnessStrip';
 import { Screen } from '../../components/Screen';
 import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { useAccount } from '../../hooks/useAccount';
 import { useCourses } from '../../hooks/useCourses';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { ContinueCard } from './ContinueCard';
 import { HomeHeader } from './HomeHeader';
 import { NextEventCard } from './NextEventCard';
@@ -17,8 +17,6 @@ import { RunningSessionCard } from './RunningSessionCard';
 export const HomeScreen = (): ReactElement => {
   const { catalog, progressSync, schedule, podcast } = useAccount();
   const { fetchedAt, hasFailed } = useCourses();
-  // The cards below the continue card each read storage, which the first frame does not wait for.
-  const isPainted = useIsFirstFramePainted();
   const refreshControl = useRefreshControl(() =>
     Promise.all([
       catalog.courses.refresh(),
@@ -38,14 +36,13 @@ export const HomeScreen = (): ReactElement => {
       />
       <RunningSessionCard />
       <ContinueCard />
-      {isPainted && (
-        <>
-          <QuestionCard />
-          <NextEventCard />
-          <RhythmCard />
-          <PodcastCard />
-        </>
-      )}
+      {/* Each of these cards reads storage, which the first frame does not wait for. */}
+      <AfterFirstFrame>
+        <QuestionCard />
+        <NextEventCard />
+        <RhythmCard />
+        <PodcastCard />
+      </AfterFirstFrame>
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import { Skeleton } from '../../components/Skeleton';
 import type { LessonLocation } from '../../domain/course';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
 import { ITALIC_FONT_ASSETS } from '../../theme/italicFonts';
 import { SPACING } from '../../theme/spacing';
 import { LessonMarkdown } from './markdown/LessonMarkdown';
@@ -30,6 +31,9 @@ export const LessonBody = memo(function LessonBody({
     retry: false,
   });
   const markdown = areFontsLoaded || fontError ? query.data : undefined;
+  // The text is read while the first frame is drawn, and rendered after it.
+  const isPainted = useIsFirstFramePainted();
+  if (!isPainted) return null;
 
   if (markdown !== undefined) {
     return markdown.trim() ? <LessonMarkdown lessonId={lesson.id} markdown={markdown} /> : null;

@@ -1,12 +1,12 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Dimensions, type ScrollView, View } from 'react-native';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { BackHeader } from '../../components/BackHeader';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { LessonLocation } from '../../domain/course';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { AttachmentList } from './AttachmentList';
@@ -38,8 +38,6 @@ export const LessonLayout = ({
   const [isPlayerPinned] = useState(
     () => Dimensions.get('window').height >= MIN_PINNED_PLAYER_WINDOW_HEIGHT
   );
-  // The frame is drawn first; the sections follow in an interruptible render.
-  const sectionLocation = useValueAfterPaint<LessonLocation | null>(location, null);
 
   useEffect(() => {
     if (lessonId === scrolledLessonId.current) return;
@@ -66,7 +64,13 @@ export const LessonLayout = ({
   return (
     <Screen
       header={header}
-      footer={<LessonFooter location={location} onLessonChange={onLessonChange} />}
+      footer={
+        <View style={styles.footer}>
+          <AfterFirstFrame>
+            <LessonFooter location={location} onLessonChange={onLessonChange} />
+          </AfterFirstFrame>
+        </View>
+      }
       background="surface"
       isPadded={false}
       scrollRef={scrollRef}
@@ -74,14 +78,14 @@ export const LessonLayout = ({
       {!isPlayerPinned && player}
       <View style={styles.sections}>
         <LessonTitleBlock location={location} />
-        {sectionLocation && (
-          <>
-            <AttachmentList lessonId={sectionLocation.lesson.id} />
-            <LessonBody key={sectionLocation.lesson.id} location={sectionLocation} />
-            {/* No key: a note being written stays open when autoplay changes the lesson. */}
-            <LessonNotes lessonId={sectionLocation.lesson.id} />
-          </>
-        )}
+        <AfterFirstFrame>
+          <AttachmentList lessonId={lessonId} />
+        </AfterFirstFrame>
+        <LessonBody key={lessonId} location={location} />
+        <AfterFirstFrame>
+          {/* No key: a note being written stays open when autoplay changes the lesson. */}
+          <LessonNotes lessonId={lessonId} />
+        </AfterFirstFrame>
       </View>
     </Screen>
   );
@@ -89,5 +93,7 @@ export const LessonLayout = ({
 
 const useStyles = createStyles(({ colors }) => ({
   divider: { height: 1, backgroundColor: colors.border },
+  // The height of its buttons, so that it does not grow when they appear.
+  footer: { minHeight: 48 },
   sections: { gap: SPACING.xl, padding: GUTTER, paddingBottom: SPACING.xxl },
 }));

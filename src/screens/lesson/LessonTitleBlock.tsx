@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { GradientView } from '../../components/GradientView';
 import { RidgeArtwork } from '../../components/RidgeArtwork';
 import { Typography } from '../../components/Typography';
@@ -29,7 +30,9 @@ export const LessonTitleBlock = ({ location }: LessonTitleBlockProps): ReactElem
       <Typography role="heading" variant="statistic" style={styles.title}>
         {lesson.title}
       </Typography>
-      <DownloadPill lessonId={lesson.id} />
+      <AfterFirstFrame>
+        <DownloadPill lessonId={lesson.id} />
+      </AfterFirstFrame>
     </View>
   );
 };

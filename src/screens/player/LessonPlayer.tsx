@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useLessonLocation } from '../../hooks/useCourses';
 import { usePlayback } from '../../hooks/usePlayback';
-import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { isCurrentItem } from '../../services/playback/playbackState';
 import { createStyles } from '../../theme/createStyles';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 import { LessonPoster } from './LessonPoster';
 import { VideoSurface } from './VideoSurface';
 
@@ -31,9 +32,14 @@ export const LessonPlayer = ({
   const hasVideo = Boolean(lesson?.videoUrl);
   const isFocused = useIsFocused();
   // The empty frame answers the tap; the controls and the source follow.
-  const isFramePainted = useIsFirstFramePainted();
+  const [isFramePainted, setIsFramePainted] = useState(false);
+  // Trails `openLesson` by a frame, so that the poster does not flash before the video.
+  const openedLessonId = useValueAfterPaint(isFramePainted ? lessonId : undefined, undefined);
   const isInPlayer = usePlayback(state => isCurrentItem(state, 'lesson', lessonId));
   const isFullscreen = usePlayback(state => state.isFullscreen);
+
+  // Not a transition: the video must not wait for the render of the lesson's text.
+  useEffect(() => runAfterPaint(() => setIsFramePainted(true)), []);
 
   useEffect(() => {
     if (hasVideo && isFramePainted) playback.openLesson(lessonId, { startSec, shouldPlay });
@@ -58,7 +64,9 @@ export const LessonPlayer = ({
 
   return (
     <View role="group" aria-label="Video player" style={styles.frame}>
-      {isFramePainted && !isInPlayer && <LessonPoster lesson={lesson} startSec={startSec} />}
+      {openedLessonId === lessonId && !isInPlayer && (
+        <LessonPoster lesson={lesson} startSec={startSec} />
+      )}
       {/* Mounting the view again is what returns the picture to it on Android. */}
       {isFramePainted && isInPlayer && isFocused && !isFullscreen && (
         <VideoSurface isFullscreen={false} />
