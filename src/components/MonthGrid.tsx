@@ -3,7 +3,7 @@ import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/spacing';
 import { Typography } from './Typography';
@@ -11,7 +11,7 @@ import { Typography } from './Typography';
 interface MonthGridProps {
   /** Any date in the month. */
   month: Date;
-  /** Called with the local midnight of each day of the month. Other cells stay empty. */
+  /** Called with the local midnight of each day of the month. The cell needs `flex: 1`. */
   renderDay: (date: Date) => ReactNode;
 }
 
@@ -43,9 +43,9 @@ export const MonthGrid = ({ month, renderDay }: MonthGridProps): ReactElement =>
           {WEEKDAY_LABELS.map((label, index) => {
             const date = addDays(weekStart, index);
             return (
-              <View key={label} style={styles.cell}>
-                {isSameMonth(date, month) && renderDay(date)}
-              </View>
+              <Fragment key={label}>
+                {isSameMonth(date, month) ? renderDay(date) : <View style={styles.emptyCell} />}
+              </Fragment>
             );
           })}
         </View>
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   grid: { gap: 2 },
   week: { flexDirection: 'row' },
   heading: { flex: 1, paddingBottom: SPACING.xs },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  emptyCell: { flex: 1 },
 });

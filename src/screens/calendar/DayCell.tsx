@@ -6,7 +6,6 @@ import type { CalendarEvent } from '../../domain/calendarEvent';
 import { eventTypeSchema } from '../../domain/contentDocuments';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
-import { MIN_TOUCH_SIZE } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 import { formatCount } from '../../utils/formatText';
 import { EVENT_TYPE_STYLES } from './eventTypeStyles';
@@ -37,6 +36,17 @@ export const DayCell = ({
   // A day with only cancelled events gets a gray dot.
   if (dotColors.length === 0 && events.length > 0) dotColors.push(colors.borderStrong);
   const unselectedColor = isToday ? 'primary' : 'text';
+  const isHighlighted = isToday || isSelected;
+  const dayNumber = (
+    <Typography
+      variant="secondary"
+      weight={isHighlighted ? 'bold' : 'medium'}
+      color={isSelected ? 'onFill' : unselectedColor}
+      maxFontSizeMultiplier={1.2}
+    >
+      {date.getDate()}
+    </Typography>
+  );
 
   return (
     <PressableArea
@@ -46,16 +56,11 @@ export const DayCell = ({
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
-        <Typography
-          variant="secondary"
-          weight={isToday || isSelected ? 'bold' : 'medium'}
-          color={isSelected ? 'onFill' : unselectedColor}
-          maxFontSizeMultiplier={1.2}
-        >
-          {date.getDate()}
-        </Typography>
-      </View>
+      {isHighlighted ? (
+        <View style={[styles.circle, isSelected && styles.selected]}>{dayNumber}</View>
+      ) : (
+        dayNumber
+      )}
       {dotColors.length > 0 && (
         <View style={styles.dots}>
           {dotColors.map(backgroundColor => (
@@ -69,9 +74,10 @@ export const DayCell = ({
 
 const useStyles = createStyles(({ colors }) => ({
   cell: {
-    alignSelf: 'stretch',
+    flex: 1,
     alignItems: 'center',
-    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    minHeight: 48,
     paddingBottom: 18,
   },
   circle: {
@@ -80,8 +86,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.round,
+    backgroundColor: colors.primaryTint,
   },
-  today: { backgroundColor: colors.primaryTint },
   selected: { backgroundColor: colors.primary },
   dots: { position: 'absolute', bottom: 10, flexDirection: 'row', gap: 3 },
   dot: { width: 6, height: 6, borderRadius: RADII.round },

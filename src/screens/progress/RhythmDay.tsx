@@ -58,13 +58,12 @@ export const RhythmDay = ({
 
 const useStyles = createStyles(({ colors }) => ({
   day: {
-    width: DAY_SIZE,
+    flex: 1,
     height: DAY_SIZE,
     marginVertical: 2,
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  circle: { position: 'absolute', inset: 0, borderRadius: RADII.round },
+  circle: { position: 'absolute', width: DAY_SIZE, height: DAY_SIZE, borderRadius: RADII.round },
   today: { borderWidth: 2, borderColor: colors.accent },
 }));
