@@ -62,7 +62,7 @@ export const TabButton = memo(function TabButton({
       </View>
       <Typography
         variant="caption"
-        weight={isSelected ? 'semibold' : 'medium'}
+        weight="semibold"
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}

@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { loadAsync as loadFonts } from 'expo-font';
-import { startTransition, useEffect } from 'react';
+import { startTransition, useEffect, useEffectEvent } from 'react';
 import { getLessonParser } from '../domain/lessonMarkdown';
 import { useAccount } from '../hooks/useAccount';
 import { loadDiaryStores } from '../services/diary/preloadDiaryStores';
+import { preloadStyles } from '../theme/createStyles';
 import { ITALIC_FONT_ASSETS } from '../theme/italicFonts';
+import { useTheme } from '../theme/useTheme';
 import type { TabParams } from '../types/navigation';
 import { runDetached } from '../utils/runDetached';
 import { STACK_SCREEN_LOADERS } from './screenLoaders';
@@ -16,6 +18,8 @@ const FIRST_STEP_DELAY_MS = 500;
 /** Prepares the other screens step by step while the user reads Home, so a first visit is quick. */
 export const useScreenPreloading = (navigation: BottomTabBarProps['navigation']): void => {
   const { stores } = useAccount();
+  const theme = useTheme();
+  const preloadThemeStyles = useEffectEvent(() => preloadStyles(theme));
 
   useEffect(() => {
     const preloadTab = (name: keyof TabParams): void =>
@@ -31,6 +35,7 @@ export const useScreenPreloading = (navigation: BottomTabBarProps['navigation'])
       STACK_SCREEN_LOADERS.DiaryEntry,
       STACK_SCREEN_LOADERS.Event,
       STACK_SCREEN_LOADERS.LiveSession,
+      () => preloadThemeStyles(),
       () => loadFonts(ITALIC_FONT_ASSETS),
     ];
 

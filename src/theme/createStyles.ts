@@ -2,6 +2,12 @@ import { StyleSheet } from 'react-native';
 import type { Theme } from './ThemeContext';
 import { useTheme } from './useTheme';
 
+const styleGetters: ((theme: Theme) => unknown)[] = [];
+
+/** Builds the style sheets of every loaded module ahead of their first render. */
+export const preloadStyles = (theme: Theme): void =>
+  styleGetters.forEach(getStyles => getStyles(theme));
+
 /** Returns a hook whose style sheet is built once per theme and shared by all its callers. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>
@@ -13,6 +19,8 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     stylesByTheme.set(theme, styles);
     return styles;
   };
+
+  styleGetters.push(getStyles);
 
   return function useStyles() {
     return getStyles(useTheme());

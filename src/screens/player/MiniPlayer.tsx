@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -20,7 +20,7 @@ import { PlayButton } from './PlayButton';
 
 const ARTWORK_SIZE = 40;
 
-export const MiniPlayer = (): ReactElement | null => {
+export const MiniPlayer = memo(function MiniPlayer(): ReactElement | null {
   const { playback } = useAccount();
   const navigation = useNavigation();
   const { isNarrow } = useTheme();
@@ -78,7 +78,7 @@ export const MiniPlayer = (): ReactElement | null => {
       </View>
     </View>
   );
-};
+});
 
 const useStyles = createStyles(({ colors }) => ({
   container: { backgroundColor: colors.surface },
