@@ -19,12 +19,14 @@ interface AppProps {
 
 void SplashScreen.preventAutoHideAsync();
 
-export const App = ({ services }: AppProps): ReactElement | null => {
+export const App = ({ services }: AppProps): ReactElement => {
   const [accountManager] = useState(() => createAccountManager(services));
   const accountState = useStore(accountManager.state);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const canRenderText = areFontsLoaded || fontError !== null;
-  const hasFirstScreen = canRenderText && accountState.phase !== 'loading';
+  // The splash screen covers the first load, so nothing is rendered beneath it.
+  const [hasFirstScreen, setHasFirstScreen] = useState(false);
+  if (!hasFirstScreen && canRenderText && accountState.phase !== 'loading') setHasFirstScreen(true);
 
   useEffect(() => {
     void accountManager.start();
@@ -35,20 +37,19 @@ export const App = ({ services }: AppProps): ReactElement | null => {
     if (hasFirstScreen) SplashScreen.hide();
   }, [hasFirstScreen]);
 
-  if (!canRenderText) return null;
+  const root =
+    accountState.phase === 'open' ? (
+      <AccountRoot key={accountState.account.uid} account={accountState.account} />
+    ) : (
+      <SignedOutRoot state={accountState} />
+    );
 
   return (
     <ServicesContext value={services}>
       <AccountManagerContext value={accountManager}>
         <SafeAreaProvider>
           <ThemeProvider preference="system" fontScale={1}>
-            <CrashBoundary>
-              {accountState.phase === 'open' ? (
-                <AccountRoot key={accountState.account.uid} account={accountState.account} />
-              ) : (
-                <SignedOutRoot state={accountState} />
-              )}
-            </CrashBoundary>
+            <CrashBoundary>{hasFirstScreen && root} </CrashBoundary>
           </ThemeProvider>
         </SafeAreaProvider>
       </AccountManagerContext>
