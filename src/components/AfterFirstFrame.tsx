@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsFirstFramePainted } from '../hooks/useValueAfterPaint';
+import { useIsFirstFramePainted } from '../hooks/useIsFirstFramePainted';
 
 interface AfterFirstFrameProps {
   children: ReactNode;

@@ -12,5 +12,3 @@ export const useValueAfterPaint = <Value>(value: Value, initialValue: Value): Va
 
   return paintedValue;
 };
-
-export const useIsFirstFramePainted = (): boolean => useValueAfterPaint(true, false);

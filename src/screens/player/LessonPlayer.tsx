@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useLessonLocation } from '../../hooks/useCourses';
 import { usePlayback } from '../../hooks/usePlayback';
-import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { isCurrentItem } from '../../services/playback/playbackState';
 import { createStyles } from '../../theme/createStyles';
 import { runAfterPaint } from '../../utils/runAfterPaint';
@@ -31,19 +30,18 @@ export const LessonPlayer = ({
   const lesson = useLessonLocation(lessonId)?.lesson;
   const hasVideo = Boolean(lesson?.videoUrl);
   const isFocused = useIsFocused();
-  // The empty frame answers the tap; the controls and the source follow.
-  const [isFramePainted, setIsFramePainted] = useState(false);
-  // Trails `openLesson` by a frame, so that the poster does not flash before the video.
-  const openedLessonId = useValueAfterPaint(isFramePainted ? lessonId : undefined, undefined);
+  const [openedLessonId, setOpenedLessonId] = useState<string>();
   const isInPlayer = usePlayback(state => isCurrentItem(state, 'lesson', lessonId));
   const isFullscreen = usePlayback(state => state.isFullscreen);
 
-  // Not a transition: the video must not wait for the render of the lesson's text.
-  useEffect(() => runAfterPaint(() => setIsFramePainted(true)), []);
-
+  // The empty frame answers the tap; the source and the controls follow.
   useEffect(() => {
-    if (hasVideo && isFramePainted) playback.openLesson(lessonId, { startSec, shouldPlay });
-  }, [playback, hasVideo, isFramePainted, lessonId, startSec, shouldPlay]);
+    if (!hasVideo) return;
+    return runAfterPaint(() => {
+      playback.openLesson(lessonId, { startSec, shouldPlay });
+      setOpenedLessonId(lessonId);
+    });
+  }, [playback, hasVideo, lessonId, startSec, shouldPlay]);
 
   useEffect(() => () => playback.releaseLesson(lessonId), [playback, lessonId]);
 
@@ -68,7 +66,7 @@ export const LessonPlayer = ({
         <LessonPoster lesson={lesson} startSec={startSec} />
       )}
       {/* Mounting the view again is what returns the picture to it on Android. */}
-      {isFramePainted && isInPlayer && isFocused && !isFullscreen && (
+      {openedLessonId !== undefined && isInPlayer && isFocused && !isFullscreen && (
         <VideoSurface isFullscreen={false} />
       )}
     </View>

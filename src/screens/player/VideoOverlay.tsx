@@ -1,6 +1,6 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton';
@@ -18,7 +18,9 @@ interface VideoOverlayProps {
   isFullscreen: boolean;
 }
 
-export const VideoOverlay = ({ isFullscreen }: VideoOverlayProps): ReactElement => {
+export const VideoOverlay = memo(function VideoOverlay({
+  isFullscreen,
+}: VideoOverlayProps): ReactElement {
   const { playback } = useAccount();
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -71,7 +73,7 @@ export const VideoOverlay = ({ isFullscreen }: VideoOverlayProps): ReactElement 
       </View>
     </View>
   );
-};
+});
 
 const useStyles = createStyles(({ colors }) => ({
   overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.videoOverlay },

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import { memo, type ReactElement, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useServices } from '../../hooks/useServices';
@@ -13,7 +13,9 @@ interface VideoSurfaceProps {
 }
 
 /** The player's current video with its controls, or the reason why it cannot play. */
-export const VideoSurface = ({ isFullscreen }: VideoSurfaceProps): ReactElement => {
+export const VideoSurface = memo(function VideoSurface({
+  isFullscreen,
+}: VideoSurfaceProps): ReactElement {
   const { player, keepAwake } = useServices();
   const styles = useStyles();
   const keepAwakeTag = useId();
@@ -40,7 +42,7 @@ export const VideoSurface = ({ isFullscreen }: VideoSurfaceProps): ReactElement 
       <VideoOverlay isFullscreen={isFullscreen} />
     </View>
   );
-};
+});
 
 const useStyles = createStyles(({ colors }) => ({
   surface: { flex: 1, backgroundColor: colors.videoBackground },

@@ -7,7 +7,7 @@ import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { findPreviousAgreement } from '../../domain/clientAlias';
 import type { LiveSession, LiveTextField } from '../../domain/liveSession';
 import { getCurrentPhase } from '../../domain/liveSession';
-import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
+import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
 import { GUTTER, SPACING } from '../../theme/spacing';
 import { EndSessionDialog } from './EndSessionDialog';
 import { LiveTextRows } from './LiveTextRows';

@@ -10,7 +10,7 @@ import { showToast } from '../../components/showToast';
 import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { isGuidedSession } from '../../domain/coachingSession';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsFirstFramePainted } from '../../hooks/useValueAfterPaint';
+import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
 import type { ScreenProps } from '../../types/navigation';
 import { DebriefFields } from './DebriefFields';
 import { PhaseTimesChart } from './PhaseTimesChart';
