@@ -49,7 +49,7 @@ export const App = ({ services }: AppProps): ReactElement => {
       <AccountManagerContext value={accountManager}>
         <SafeAreaProvider>
           <ThemeProvider preference="system" fontScale={1}>
-            <CrashBoundary>{hasFirstScreen && root} </CrashBoundary>
+            <CrashBoundary>{hasFirstScreen && root}</CrashBoundary>
           </ThemeProvider>
         </SafeAreaProvider>
       </AccountManagerContext>

@@ -1,4 +1,7 @@
-/** Calls `callback` once the current frame is on screen. Returns a function that cancels it. */
+/**
+ * Calls `callback` once the current frame is on screen, which on Android is never in the
+ * background. Returns a function that cancels the call.
+ */
 export const runAfterPaint = (callback: () => void): (() => void) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const frame = requestAnimationFrame(() => {

@@ -93,7 +93,7 @@ export const LessonLayout = ({
 
 const useStyles = createStyles(({ colors }) => ({
   divider: { height: 1, backgroundColor: colors.border },
-  // The height of its buttons, so that it does not grow when they appear.
+  // Reserves the height that its buttons have up to font scale 1.4.
   footer: { minHeight: 48 },
   sections: { gap: SPACING.xl, padding: GUTTER, paddingBottom: SPACING.xxl },
 }));

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useLessonLocation } from '../../hooks/useCourses';
@@ -31,16 +31,19 @@ export const LessonPlayer = ({
   const hasVideo = Boolean(lesson?.videoUrl);
   const isFocused = useIsFocused();
   const [openedLessonId, setOpenedLessonId] = useState<string>();
+  const isFirstOpen = useRef(true);
   const isInPlayer = usePlayback(state => isCurrentItem(state, 'lesson', lessonId));
   const isFullscreen = usePlayback(state => state.isFullscreen);
 
-  // The empty frame answers the tap; the source and the controls follow.
   useEffect(() => {
     if (!hasVideo) return;
-    return runAfterPaint(() => {
+    const openLesson = (): void => {
+      isFirstOpen.current = false;
       playback.openLesson(lessonId, { startSec, shouldPlay });
       setOpenedLessonId(lessonId);
-    });
+    };
+    // The empty frame answers the tap. A later lesson can open in the background, with no frames.
+    return isFirstOpen.current ? runAfterPaint(openLesson) : openLesson();
   }, [playback, hasVideo, lessonId, startSec, shouldPlay]);
 
   useEffect(() => () => playback.releaseLesson(lessonId), [playback, lessonId]);
@@ -60,15 +63,15 @@ export const LessonPlayer = ({
 
   if (!lesson || !hasVideo) return null;
 
+  // Before `openLesson`, the poster would flash. The video stays mounted from lesson to lesson.
+  const isPosterVisible = !isInPlayer && openedLessonId === lessonId;
+  const isVideoVisible = isInPlayer && openedLessonId !== undefined;
+
   return (
     <View role="group" aria-label="Video player" style={styles.frame}>
-      {openedLessonId === lessonId && !isInPlayer && (
-        <LessonPoster lesson={lesson} startSec={startSec} />
-      )}
+      {isPosterVisible && <LessonPoster lesson={lesson} startSec={startSec} />}
       {/* Mounting the view again is what returns the picture to it on Android. */}
-      {openedLessonId !== undefined && isInPlayer && isFocused && !isFullscreen && (
-        <VideoSurface isFullscreen={false} />
-      )}
+      {isVideoVisible && isFocused && !isFullscreen && <VideoSurface isFullscreen={false} />}
     </View>
   );
 };
