@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } f
 import type { ColorToken } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/spacing';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../theme/spacing';
 import { useTheme } from '../theme/useTheme';
 import { GradientView } from './GradientView';
 import { PressableArea } from './PressableArea';
@@ -95,7 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
-  medium: { minHeight: 48, paddingHorizontal: SPACING.lg },
+  medium: { minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg },
   large: { minHeight: 56, paddingHorizontal: SPACING.xl },
   primary: { backgroundColor: colors.gradientMiddle },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.track },

@@ -12,7 +12,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLessonStatus } from '../../hooks/useLessonProgress';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/radii';
-import { SPACING } from '../../theme/spacing';
+import { BUTTON_HEIGHT, SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/useTheme';
 
 interface LessonFooterProps {
@@ -95,7 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   compactButton: { width: 52, height: 'auto', borderRadius: RADII.card },
   completed: {
     flex: 1,
-    minHeight: 48,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import type { LessonLocation } from '../../domain/course';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createStyles } from '../../theme/createStyles';
-import { GUTTER, SPACING } from '../../theme/spacing';
+import { BUTTON_HEIGHT, GUTTER, SPACING } from '../../theme/spacing';
 import { AttachmentList } from './AttachmentList';
 import { LessonBody } from './LessonBody';
 import { LessonFooter } from './LessonFooter';
@@ -94,6 +94,6 @@ export const LessonLayout = ({
 const useStyles = createStyles(({ colors }) => ({
   divider: { height: 1, backgroundColor: colors.border },
   // Reserves the height that its buttons have up to font scale 1.4.
-  footer: { minHeight: 48 },
+  footer: { minHeight: BUTTON_HEIGHT },
   sections: { gap: SPACING.xl, padding: GUTTER, paddingBottom: SPACING.xxl },
 }));

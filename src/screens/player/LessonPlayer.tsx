@@ -42,8 +42,9 @@ export const LessonPlayer = ({
       playback.openLesson(lessonId, { startSec, shouldPlay });
       setOpenedLessonId(lessonId);
     };
-    // The empty frame answers the tap. A later lesson can open in the background, with no frames.
-    return isFirstOpen.current ? runAfterPaint(openLesson) : openLesson();
+    // Only the first lesson waits for the paint, because autoplay can run in the background.
+    if (isFirstOpen.current) return runAfterPaint(openLesson);
+    openLesson();
   }, [playback, hasVideo, lessonId, startSec, shouldPlay]);
 
   useEffect(() => () => playback.releaseLesson(lessonId), [playback, lessonId]);

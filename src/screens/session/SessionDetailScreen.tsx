@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -10,7 +11,6 @@ import { showToast } from '../../components/showToast';
 import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { isGuidedSession } from '../../domain/coachingSession';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
 import type { ScreenProps } from '../../types/navigation';
 import { DebriefFields } from './DebriefFields';
 import { PhaseTimesChart } from './PhaseTimesChart';
@@ -26,7 +26,6 @@ export const SessionDetailScreen = ({
   const { coachingSessions } = useAccount().stores;
   const [isDeleting, setIsDeleting] = useState(false);
   // The text fields are below the fold, and follow the first frame.
-  const isPainted = useIsFirstFramePainted();
 
   const deleteSession = (): void => {
     setIsDeleting(false);
@@ -62,17 +61,15 @@ export const SessionDetailScreen = ({
               <PhaseTimesChart phases={session.phases} phaseTimes={session.phaseTimes} />
             </>
           )}
-          {isPainted && (
-            <>
-              <SectionHeader title="Your record" />
-              <StorageFailureStrip />
-              <SessionFields session={session} />
-              <SectionHeader title="Debrief" />
-              <Card>
-                <DebriefFields session={session} />
-              </Card>
-            </>
-          )}
+          <AfterFirstFrame>
+            <SectionHeader title="Your record" />
+            <StorageFailureStrip />
+            <SessionFields session={session} />
+            <SectionHeader title="Debrief" />
+            <Card>
+              <DebriefFields session={session} />
+            </Card>
+          </AfterFirstFrame>
           <ConfirmDialog
             isVisible={isDeleting}
             isDestructive

@@ -3,7 +3,7 @@ import { createTestServices } from '../../../test/createTestServices';
 import { openTestAccount } from '../../../test/openTestAccount';
 import { buildLiveSession } from '../../../test/sessionBuilders';
 
-const simulateTravel = services => {
+const changeTimeZone = services => {
   services.localization.timeZone = 'America/New_York';
   simulateForeground(services);
 };
@@ -19,7 +19,7 @@ test('does not reload while the zone is unchanged', async () => {
 test('reloads once per change', async () => {
   const { services } = await openTestAccount();
 
-  simulateTravel(services);
+  changeTimeZone(services);
   simulateForeground(services);
 
   expect(services.reloadApp).toHaveBeenCalledTimes(1);
@@ -27,7 +27,7 @@ test('reloads once per change', async () => {
 
 test('reloads at sign-in when the zone changed while signed out', async () => {
   const services = createTestServices();
-  simulateTravel(services);
+  changeTimeZone(services);
 
   await openTestAccount(services);
 
@@ -37,7 +37,7 @@ test('reloads at sign-in when the zone changed while signed out', async () => {
 test('waits until a live session has ended', async () => {
   const { services, stores } = await openTestAccount();
   await stores.liveSession.set(buildLiveSession());
-  simulateTravel(services);
+  changeTimeZone(services);
   expect(services.reloadApp).not.toHaveBeenCalled();
 
   await stores.liveSession.set(null);
@@ -49,7 +49,7 @@ test('waits until a live session has ended', async () => {
 test('reloads once a block has been released', async () => {
   const { services, timeZoneWatcher } = await openTestAccount();
   const releaseBlock = timeZoneWatcher.blockReload();
-  simulateTravel(services);
+  changeTimeZone(services);
 
   releaseBlock();
   simulateForeground(services);
@@ -62,7 +62,7 @@ test('does not reload while a change is only in memory', async () => {
   services.storage.faults.isDiskFull = true;
   await expect(schedule.setReminder('event-1', 'dayBefore', false)).rejects.toThrow();
 
-  simulateTravel(services);
+  changeTimeZone(services);
 
   expect(services.reloadApp).not.toHaveBeenCalled();
 });
