@@ -23,7 +23,7 @@ export const TimelineRow = memo(function TimelineRow({
   const formatTime = useFormatTime();
 
   return (
-    <View>
+    <>
       {dayLabel ? (
         <View style={styles.day}>
           <SectionHeader title={dayLabel} />
@@ -39,7 +39,7 @@ export const TimelineRow = memo(function TimelineRow({
           {formatPreview(item.text)}
         </Typography>
       </DiaryItemCard>
-    </View>
+    </>
   );
 });
 

@@ -20,13 +20,11 @@ export const DownloadStateIcon = ({
   const { colors } = useTheme();
   const { icon: Icon, tone } = describeDownload(summary);
 
-  return (
+  return summary.state === 'downloading' ? (
     <View aria-hidden>
-      {summary.state === 'downloading' ? (
-        <DownloadRing lessonIds={lessonIds} size={size} />
-      ) : (
-        <Icon size={size} color={colors[TONES[tone].foreground]} />
-      )}
+      <DownloadRing lessonIds={lessonIds} size={size} />
     </View>
+  ) : (
+    <Icon size={size} color={colors[TONES[tone].foreground]} />
   );
 };

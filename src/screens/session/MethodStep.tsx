@@ -36,8 +36,7 @@ export const MethodStep = ({
 
   return (
     <View>
-      {index > 0 && <View style={[styles.connector, styles.connectorAbove]} />}
-      {!isLast && <View style={[styles.connector, styles.connectorBelow]} />}
+      {!isLast && <View style={styles.connector} />}
       <PressableArea
         aria-label={`Phase ${index + 1}, ${name}, ${summary}`}
         aria-expanded={isExpanded}
@@ -87,14 +86,15 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   expandedMarker: { backgroundColor: colors.primary },
+  // Reaches through the next step's padding to its marker.
   connector: {
     position: 'absolute',
+    top: SPACING.md + MARKER_SIZE,
+    bottom: -SPACING.md,
     left: SPACING.lg + (MARKER_SIZE - CONNECTOR_WIDTH) / 2,
     width: CONNECTOR_WIDTH,
     backgroundColor: colors.track,
   },
-  connectorAbove: { top: 0, height: SPACING.md },
-  connectorBelow: { top: SPACING.md + MARKER_SIZE, bottom: 0 },
   texts: { flex: 1 },
   chevron: { alignSelf: 'center' },
   questions: {
