@@ -6,15 +6,13 @@ import House from 'lucide-react-native/icons/house';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PressableArea } from '../components/PressableArea';
 import { Typography } from '../components/Typography';
 import { useServices } from '../hooks/useServices';
-import { createStyles } from '../theme/createStyles';
-import { RADII } from '../theme/radii';
 import { SPACING } from '../theme/spacing';
-import { useTheme } from '../theme/useTheme';
 import type { TabParams } from '../types/navigation';
+import { TabIcon } from './TabIcon';
 
 interface TabButtonProps {
   name: keyof TabParams;
@@ -38,10 +36,6 @@ export const TabButton = memo(function TabButton({
   navigation,
 }: TabButtonProps): ReactElement {
   const { haptics } = useServices();
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const color = isSelected ? 'primary' : 'textMuted';
-  const Icon = TAB_ICONS[name];
 
   const selectTab = (): void => {
     haptics.playLightImpact();
@@ -57,13 +51,11 @@ export const TabButton = memo(function TabButton({
       onPress={selectTab}
       style={styles.tab}
     >
-      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon size={22} color={colors[color]} />
-      </View>
+      <TabIcon icon={TAB_ICONS[name]} isSelected={isSelected} />
       <Typography
         variant="caption"
         weight="semibold"
-        color={color}
+        color={isSelected ? 'primary' : 'textMuted'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
       >
@@ -73,12 +65,6 @@ export const TabButton = memo(function TabButton({
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
-  indicator: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.group,
-  },
-  selectedIndicator: { backgroundColor: colors.primaryTint },
-}));
+});
