@@ -3,6 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
+import { AfterFirstFocus } from '../../components/AfterFirstFocus';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -60,7 +61,9 @@ export const SessionScreen = (): ReactElement => {
         />
       )}
       <MethodOverview plannedMin={livePlannedMin ?? plannedMin} />
-      <RecentSessions {...history} />
+      <AfterFirstFocus>
+        <RecentSessions {...history} />
+      </AfterFirstFocus>
     </Screen>
   );
 };
