@@ -55,7 +55,7 @@ export const AgendaList = ({
       keyExtractor={event => event.id}
       renderItem={({ item, index }) => renderEvent(item, index)}
       initialNumToRender={5}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={padding}
       refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={header}

@@ -74,7 +74,7 @@ export const CourseOutline = ({ course }: CourseOutlineProps): ReactElement => {
       renderItem={renderRow}
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={padding}
       refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       ListHeaderComponent={

@@ -13,5 +13,9 @@ test('a preview has no empty lines', () => {
 });
 
 test('a preview does not end in half of an emoji', () => {
-  expect(formatPreview(`a${'🙂'.repeat(300)}`)).toMatch(/🙂$/u);
+  expect(formatPreview(`a${'🙂'.repeat(300)}`)).toMatch(/🙂…$/u);
+});
+
+test('a shortened preview ends in an ellipsis', () => {
+  expect(formatPreview('word '.repeat(100))).toMatch(/^(word ){31}word…$/);
 });
