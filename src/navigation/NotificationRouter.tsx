@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { ContentVisibilityContext } from '../components/ContentVisibilityContext';
 import { useHasOpenOverlay } from '../components/openOverlays';
+import { useAccount } from '../hooks/useAccount';
 import { useServices } from '../hooks/useServices';
 
 /** Opens the screen of a tapped notification. A tap waits for the app lock and any dialog. */
 export const NotificationRouter = (): null => {
   const { notifier } = useServices();
+  const { notificationTaps } = useAccount();
   const navigation = useNavigation();
   const isContentVisible = useContext(ContentVisibilityContext);
   const hasOpenOverlay = useHasOpenOverlay();
@@ -15,7 +17,7 @@ export const NotificationRouter = (): null => {
     if (!isContentVisible || hasOpenOverlay) return;
 
     const openTappedScreen = (): void => {
-      const target = notifier.takeTap();
+      const target = notificationTaps.takeTap();
       switch (target?.screen) {
         case 'Event':
           return navigation.navigate('Event', { eventId: target.eventId });
@@ -33,7 +35,7 @@ export const NotificationRouter = (): null => {
 
     openTappedScreen();
     return notifier.subscribeToTaps(openTappedScreen);
-  }, [isContentVisible, hasOpenOverlay, navigation, notifier]);
+  }, [isContentVisible, hasOpenOverlay, navigation, notificationTaps, notifier]);
 
   return null;
 };

@@ -9,6 +9,8 @@ import type { AppLock } from '../lock/createAppLock';
 import { createAppLock } from '../lock/createAppLock';
 import type { NotificationScheduler } from '../notifications/createNotificationScheduler';
 import { createNotificationScheduler } from '../notifications/createNotificationScheduler';
+import type { NotificationTaps } from '../notifications/createNotificationTaps';
+import { createNotificationTaps } from '../notifications/createNotificationTaps';
 import type { Playback } from '../playback/createPlayback';
 import { createPlayback } from '../playback/createPlayback';
 import type { PodcastFeed } from '../playback/createPodcastFeed';
@@ -42,6 +44,7 @@ export interface Account extends AccountContext {
   playback: Playback;
   schedule: Schedule;
   notifications: NotificationScheduler;
+  notificationTaps: NotificationTaps;
   sessionGuide: SessionGuide;
   seals: SealTracker;
   ranking: Ranking;
@@ -55,6 +58,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
   const { stores, lifecycle } = context;
   const profile = createProfile(context);
   const catalog = createCatalog(context);
+  const notificationTaps = createNotificationTaps(context);
 
   try {
     await Promise.all([
@@ -63,6 +67,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
       stores.progress.load(),
       profile.load(),
       catalog.courses.load(),
+      notificationTaps.load(),
     ]);
   } catch (error) {
     lifecycle.dispose();
@@ -84,6 +89,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
   preloadDiaryStores(context);
   const timeZoneWatcher = watchTimeZone(
     context,
+    notificationTaps,
     () => playback.isPlaying() || downloads.isDownloading() || !!stores.liveSession.getState()
   );
 
@@ -99,6 +105,7 @@ export const openAccount = async (services: Services, user: AuthUser): Promise<A
     playback,
     schedule,
     notifications: createNotificationScheduler(context, { catalog, schedule }),
+    notificationTaps,
     sessionGuide: createSessionGuide(context, catalog),
     seals: createSealTracker(context, catalog),
     ranking: createRanking(context, catalog),

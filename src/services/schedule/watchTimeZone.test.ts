@@ -1,17 +1,24 @@
 import { simulateForeground } from '../../../test/calendarBuilders';
 import { createTestServices } from '../../../test/createTestServices';
-import { openTestAccount } from '../../../test/openTestAccount';
+import { flushPromises, openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
 import { buildLiveSession } from '../../../test/sessionBuilders';
+
+const EVENT_TARGET = { screen: 'Event', eventId: 'event-1' };
+
+const enterForeground = async services => {
+  simulateForeground(services);
+  await flushPromises();
+};
 
 const changeTimeZone = services => {
   services.localization.timeZone = 'America/New_York';
-  simulateForeground(services);
+  return enterForeground(services);
 };
 
 test('does not reload while the zone is unchanged', async () => {
   const { services } = await openTestAccount();
 
-  simulateForeground(services);
+  await enterForeground(services);
 
   expect(services.reloadApp).not.toHaveBeenCalled();
 });
@@ -19,15 +26,15 @@ test('does not reload while the zone is unchanged', async () => {
 test('reloads once per change', async () => {
   const { services } = await openTestAccount();
 
-  changeTimeZone(services);
-  simulateForeground(services);
+  await changeTimeZone(services);
+  await enterForeground(services);
 
   expect(services.reloadApp).toHaveBeenCalledTimes(1);
 });
 
 test('reloads at sign-in when the zone changed while signed out', async () => {
   const services = createTestServices();
-  changeTimeZone(services);
+  await changeTimeZone(services);
 
   await openTestAccount(services);
 
@@ -37,11 +44,11 @@ test('reloads at sign-in when the zone changed while signed out', async () => {
 test('waits until a live session has ended', async () => {
   const { services, stores } = await openTestAccount();
   await stores.liveSession.set(buildLiveSession());
-  changeTimeZone(services);
+  await changeTimeZone(services);
   expect(services.reloadApp).not.toHaveBeenCalled();
 
   await stores.liveSession.set(null);
-  simulateForeground(services);
+  await enterForeground(services);
 
   expect(services.reloadApp).toHaveBeenCalledTimes(1);
 });
@@ -49,10 +56,10 @@ test('waits until a live session has ended', async () => {
 test('reloads once a block has been released', async () => {
   const { services, timeZoneWatcher } = await openTestAccount();
   const releaseBlock = timeZoneWatcher.blockReload();
-  changeTimeZone(services);
+  await changeTimeZone(services);
 
   releaseBlock();
-  simulateForeground(services);
+  await enterForeground(services);
 
   expect(services.reloadApp).toHaveBeenCalledTimes(1);
 });
@@ -62,7 +69,68 @@ test('does not reload while a change is only in memory', async () => {
   services.storage.faults.isDiskFull = true;
   await expect(schedule.setReminder('event-1', 'dayBefore', false)).rejects.toThrow();
 
-  changeTimeZone(services);
+  await changeTimeZone(services);
 
   expect(services.reloadApp).not.toHaveBeenCalled();
+});
+
+describe('a notification tap that meets a reload', () => {
+  /** The OS delivers the tap before the app becomes active. */
+  const tapAfterTravel = async ({ services, notificationTaps }, { isTaken }) => {
+    services.appState.setActivity('background');
+    services.localization.timeZone = 'America/New_York';
+    services.notifier.simulateTap(EVENT_TARGET);
+    if (isTaken) notificationTaps.takeTap();
+    services.appState.setActivity('active');
+    await flushPromises();
+  };
+
+  const reloadAccount = account => {
+    const { localization, notifier } = account.services;
+    localization.launchTimeZone = localization.timeZone;
+    // The native module's last tap does not survive a reload.
+    notifier.takeTap();
+    return relaunchAccount(account);
+  };
+
+  test.each([
+    ['has opened its screen', true],
+    ['waits for the app lock', false],
+  ])('is returned after the reload when it %s', async (_description, isTaken) => {
+    const account = await openTestAccount();
+    await tapAfterTravel(account, { isTaken });
+
+    const { notificationTaps } = await reloadAccount(account);
+
+    expect(notificationTaps.takeTap()).toEqual(EVENT_TARGET);
+  });
+
+  test('is not returned at a later launch', async () => {
+    const account = await openTestAccount();
+    await tapAfterTravel(account, { isTaken: true });
+
+    const { notificationTaps } = await relaunchAccount(await reloadAccount(account));
+
+    expect(notificationTaps.takeTap()).toBeUndefined();
+  });
+
+  test('is not returned when the app has been in the background since', async () => {
+    const account = await openTestAccount();
+    account.services.notifier.simulateTap(EVENT_TARGET);
+    account.notificationTaps.takeTap();
+    await changeTimeZone(account.services);
+
+    const { notificationTaps } = await reloadAccount(account);
+
+    expect(notificationTaps.takeTap()).toBeUndefined();
+  });
+
+  test('does not prevent the reload when the disk is full', async () => {
+    const account = await openTestAccount();
+    account.services.storage.faults.isDiskFull = true;
+
+    await tapAfterTravel(account, { isTaken: true });
+
+    expect(account.services.reloadApp).toHaveBeenCalledTimes(1);
+  });
 });

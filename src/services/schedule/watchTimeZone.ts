@@ -1,5 +1,6 @@
 import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
+import type { NotificationTaps } from '../notifications/createNotificationTaps';
 
 export interface TimeZoneWatcher {
   /** Postpones the reload until the returned function is called. For a form with unsaved input. */
@@ -12,6 +13,7 @@ export interface TimeZoneWatcher {
  */
 export const watchTimeZone = (
   { services, storage, lifecycle }: AccountContext,
+  notificationTaps: NotificationTaps,
   isBusy: () => boolean
 ): TimeZoneWatcher => {
   let blockerCount = 0;
@@ -22,7 +24,10 @@ export const watchTimeZone = (
     if (timeZone === null || timeZone === appliedTimeZone) return;
     if (blockerCount > 0 || isBusy() || storage.writeStatus.getState().hasFailedWrites) return;
     appliedTimeZone = timeZone;
-    runDetached('Reloading for the new time zone', services.reloadApp());
+    runDetached(
+      'Reloading for the new time zone',
+      notificationTaps.saveForReload().finally(services.reloadApp)
+    );
   };
 
   lifecycle.onStart(reloadIfZoneChanged);
