@@ -28,6 +28,14 @@ const removeStoredTexts = (page, uid) =>
     await waymarkDevice.storage.multiRemove(keys.filter(key => key.startsWith(prefix)));
   }, `waymark/${uid}/lessonBodies/`);
 
+/** A list mounts a row only once it is within a screen of the viewport. */
+const scrollUntilVisible = (page, row) =>
+  expect(async () => {
+    await page.mouse.move(160, 320);
+    await page.mouse.wheel(0, 400);
+    await expect(row).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+
 test('a course in progress', async ({ page, launchApp, capture }) => {
   const student = await createStudent();
   await launchApp(student);
@@ -35,7 +43,7 @@ test('a course in progress', async ({ page, launchApp, capture }) => {
   await waitForSealToast(page);
   await capture('continue-in-progress');
   await openTab(page, 'Course');
-  await expect(page.getByText('Your own practice')).toBeVisible();
+  await scrollUntilVisible(page, page.getByText('Your own practice'));
   await capture('course', FULL_HEIGHT);
   await openLesson(page, 2, 'Questions that open a door');
   await expect(page.getByRole('heading', { name: 'Three tests' })).toBeVisible();
