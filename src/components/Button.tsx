@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/radii';
@@ -63,35 +63,33 @@ export const Button = ({
         styles.button,
         styles[size],
         styles[variant],
-        iconPosition === 'trailing' && styles.reversed,
         isDisabled && variant !== 'ghost' && styles.disabled,
         style,
       ]}
     >
       {variant === 'primary' && !isDisabled && <GradientView style={StyleSheet.absoluteFill} />}
-      {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {Icon && isIconVisible && (
-        <Icon size={size === 'small' ? 16 : 20} color={colors[labelColor]} />
-      )}
-      <Typography
-        variant={size === 'small' ? 'secondary' : 'cardTitle'}
-        weight="semibold"
-        color={labelColor}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </Typography>
+      <View style={[styles.content, iconPosition === 'trailing' && styles.reversed]}>
+        {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+        {Icon && isIconVisible && (
+          <Icon size={size === 'small' ? 16 : 20} color={colors[labelColor]} />
+        )}
+        <Typography
+          variant={size === 'small' ? 'secondary' : 'cardTitle'}
+          weight="semibold"
+          color={labelColor}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </Typography>
+      </View>
     </PressableArea>
   );
 };
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     overflow: 'hidden',
@@ -104,6 +102,12 @@ const useStyles = createStyles(({ colors }) => ({
   ghost: {},
   danger: { backgroundColor: colors.danger },
   disabled: { backgroundColor: colors.surfaceMuted, borderWidth: 1, borderColor: colors.track },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
   reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
 }));
