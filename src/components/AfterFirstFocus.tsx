@@ -6,7 +6,7 @@ interface AfterFirstFocusProps {
   children: ReactNode;
 }
 
-/** Mounts `children` after the first focused frame. For the end of a tab that is preloaded. */
+/** Mounts `children` after the first focused frame. For off-screen content in a preloaded tab. */
 export const AfterFirstFocus = ({ children }: AfterFirstFocusProps): ReactNode => {
   const [isMounted, setIsMounted] = useState(false);
   useFocusEffect(useCallback(() => runAfterPaint(() => setIsMounted(true)), []));

@@ -49,6 +49,8 @@ export const TabButton = memo(function TabButton({
       aria-label={name}
       aria-selected={isSelected}
       onPress={selectTab}
+      // Keeps the covered icon from showing through at the pressed opacity on Android.
+      needsOffscreenAlphaCompositing
       style={styles.tab}
     >
       <TabIcon icon={TAB_ICONS[name]} isSelected={isSelected} />

@@ -28,7 +28,11 @@ export const TabIcon = ({ icon: Icon, isSelected }: TabIconProps): ReactElement 
   return (
     <View style={styles.container}>
       {icons.unselected}
-      <View style={[StyleSheet.absoluteFill, styles.indicator, !isSelected && styles.hidden]}>
+      {/* Otherwise a change of opacity would flatten the view and attach its icon anew. */}
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, styles.indicator, !isSelected && styles.hidden]}
+      >
         {icons.selected}
       </View>
     </View>
