@@ -31,6 +31,17 @@ test('the tap that launched the app opens its screen', async () => {
   expect(screen.getByRole('heading', { name: 'Listening lab' })).toBeOnTheScreen();
 });
 
+test('a tap that was saved for a reload opens its screen at launch', async () => {
+  const { services, notificationTaps, lifecycle } = await openTestAccount(createServices());
+  services.notifier.simulateTap(EVENT_TARGET);
+  await notificationTaps.saveForReload();
+  lifecycle.dispose();
+
+  await renderScreen('Home', { services });
+
+  expect(screen.getByRole('heading', { name: 'Listening lab' })).toBeOnTheScreen();
+});
+
 test('a tap opens its screen only after the app is unlocked', async () => {
   const { services, stores, lifecycle } = await openTestAccount(createServices());
   await stores.settings.update(settings => ({ ...settings, lockOn: true }));

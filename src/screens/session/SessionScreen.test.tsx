@@ -91,6 +91,7 @@ test('a time zone change does not reload the app under an unsaved past session',
 
   services.localization.timeZone = 'America/New_York';
   await act(async () => simulateForeground(services));
+  await advanceTime(1000);
 
   expect(services.reloadApp).not.toHaveBeenCalled();
 });

@@ -1,13 +1,13 @@
 import { simulateForeground } from '../../../test/calendarBuilders';
 import { createTestServices } from '../../../test/createTestServices';
-import { flushPromises, openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
+import { openTestAccount, relaunchAccount } from '../../../test/openTestAccount';
 import { buildLiveSession } from '../../../test/sessionBuilders';
 
 const EVENT_TARGET = { screen: 'Event', eventId: 'event-1' };
 
 const enterForeground = async services => {
   simulateForeground(services);
-  await flushPromises();
+  await jest.advanceTimersByTimeAsync(1000);
 };
 
 const changeTimeZone = services => {
@@ -74,15 +74,15 @@ test('does not reload while a change is only in memory', async () => {
   expect(services.reloadApp).not.toHaveBeenCalled();
 });
 
-describe('a notification tap that meets a reload', () => {
-  /** The OS delivers the tap before the app becomes active. */
-  const tapAfterTravel = async ({ services, notificationTaps }, { isTaken }) => {
-    services.appState.setActivity('background');
+describe('a notification tap before a reload', () => {
+  /** The tap arrives after the foreground, as it can on Android. */
+  const simulateTapAfterTimeZoneChange = async ({ services, notificationTaps }, { isTaken }) => {
     services.localization.timeZone = 'America/New_York';
+    simulateForeground(services);
+    await jest.advanceTimersByTimeAsync(100);
     services.notifier.simulateTap(EVENT_TARGET);
     if (isTaken) notificationTaps.takeTap();
-    services.appState.setActivity('active');
-    await flushPromises();
+    await jest.advanceTimersByTimeAsync(1000);
   };
 
   const reloadAccount = account => {
@@ -94,20 +94,30 @@ describe('a notification tap that meets a reload', () => {
   };
 
   test.each([
-    ['has opened its screen', true],
-    ['waits for the app lock', false],
+    ['was taken', true],
+    ['was not taken', false],
   ])('is returned after the reload when it %s', async (_description, isTaken) => {
     const account = await openTestAccount();
-    await tapAfterTravel(account, { isTaken });
+    await simulateTapAfterTimeZoneChange(account, { isTaken });
 
     const { notificationTaps } = await reloadAccount(account);
 
     expect(notificationTaps.takeTap()).toEqual(EVENT_TARGET);
   });
 
+  test('is returned only once', async () => {
+    const account = await openTestAccount();
+    await simulateTapAfterTimeZoneChange(account, { isTaken: true });
+    const { notificationTaps } = await reloadAccount(account);
+
+    notificationTaps.takeTap();
+
+    expect(notificationTaps.takeTap()).toBeUndefined();
+  });
+
   test('is not returned at a later launch', async () => {
     const account = await openTestAccount();
-    await tapAfterTravel(account, { isTaken: true });
+    await simulateTapAfterTimeZoneChange(account, { isTaken: true });
 
     const { notificationTaps } = await relaunchAccount(await reloadAccount(account));
 
@@ -125,11 +135,13 @@ describe('a notification tap that meets a reload', () => {
     expect(notificationTaps.takeTap()).toBeUndefined();
   });
 
-  test('does not prevent the reload when the disk is full', async () => {
+  test('does not prevent the reload when it cannot be stored', async () => {
     const account = await openTestAccount();
-    account.services.storage.faults.isDiskFull = true;
+    account.services.notifier.subscribeToTaps(() => {
+      account.services.storage.faults.isDiskFull = true;
+    });
 
-    await tapAfterTravel(account, { isTaken: true });
+    await simulateTapAfterTimeZoneChange(account, { isTaken: true });
 
     expect(account.services.reloadApp).toHaveBeenCalledTimes(1);
   });

@@ -2,6 +2,9 @@ import { runDetached } from '../../utils/runDetached';
 import type { AccountContext } from '../account/createAccountContext';
 import type { NotificationTaps } from '../notifications/createNotificationTaps';
 
+/** Android can deliver a notification's tap just after the foreground that it caused. */
+const FOREGROUND_DELAY_MS = 300;
+
 export interface TimeZoneWatcher {
   /** Postpones the reload until the returned function is called. For a form with unsaved input. */
   blockReload(): () => void;
@@ -17,6 +20,7 @@ export const watchTimeZone = (
   isBusy: () => boolean
 ): TimeZoneWatcher => {
   let blockerCount = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let appliedTimeZone = services.localization.launchTimeZone;
 
   const reloadIfZoneChanged = (): void => {
@@ -31,7 +35,11 @@ export const watchTimeZone = (
   };
 
   lifecycle.onStart(reloadIfZoneChanged);
-  lifecycle.onForeground(reloadIfZoneChanged);
+  lifecycle.onForeground(() => {
+    timer = setTimeout(reloadIfZoneChanged, FOREGROUND_DELAY_MS);
+  });
+  lifecycle.onBackground(() => clearTimeout(timer));
+  lifecycle.onDispose(() => clearTimeout(timer));
 
   return {
     blockReload: () => {
