@@ -34,7 +34,7 @@ test('the tap that launched the app opens its screen', async () => {
 test('a tap that was saved for a reload opens its screen at launch', async () => {
   const { services, notificationTaps, lifecycle } = await openTestAccount(createServices());
   services.notifier.simulateTap(EVENT_TARGET);
-  await notificationTaps.saveForReload();
+  await notificationTaps.saveTapForReload();
   lifecycle.dispose();
 
   await renderScreen('Home', { services });

@@ -28,7 +28,7 @@ export const TabIcon = ({ icon: Icon, isSelected }: TabIconProps): ReactElement 
   return (
     <View style={styles.container}>
       {icons.unselected}
-      {/* Otherwise a change of opacity would flatten the view and attach its icon anew. */}
+      {/* Without `collapsable={false}`, each opacity change would re-attach the native icon. */}
       <View
         collapsable={false}
         style={[StyleSheet.absoluteFill, styles.indicator, !isSelected && styles.hidden]}

@@ -86,7 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   expandedMarker: { backgroundColor: colors.primary },
-  // Reaches through the next step's padding to its marker.
+  // Extends over the next step's top padding to its marker.
   connector: {
     position: 'absolute',
     top: SPACING.md + MARKER_SIZE,

@@ -25,7 +25,6 @@ export const SessionDetailScreen = ({
   const { sessionId } = route.params;
   const { coachingSessions } = useAccount().stores;
   const [isDeleting, setIsDeleting] = useState(false);
-  // The text fields are below the fold, and follow the first frame.
 
   const deleteSession = (): void => {
     setIsDeleting(false);

@@ -5,12 +5,12 @@ import type { AccountContext } from '../account/createAccountContext';
 
 /** The notifier's taps, kept across a reload, which discards both the tap and the open screen. */
 export interface NotificationTaps {
-  /** Reads the tap that `saveForReload` stored before this launch. */
+  /** Reads the tap that `saveTapForReload` stored before this launch. */
   load(): Promise<void>;
   /** Returns each tap once. */
   takeTap(): NotificationTarget | undefined;
   /** Stores the latest tap since the app was in the background, whether or not it was taken. */
-  saveForReload(): Promise<void>;
+  saveTapForReload(): Promise<void>;
 }
 
 export const createNotificationTaps = ({
@@ -43,7 +43,7 @@ export const createNotificationTaps = ({
       latestTarget = target ?? latestTarget;
       return target;
     },
-    saveForReload: async () => {
+    saveTapForReload: async () => {
       const target = services.notifier.takeTap() ?? latestTarget;
       if (target) await store.set(target);
     },

@@ -20,7 +20,7 @@ export const watchTimeZone = (
   isBusy: () => boolean
 ): TimeZoneWatcher => {
   let blockerCount = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let reloadTimer: ReturnType<typeof setTimeout> | undefined;
   let appliedTimeZone = services.localization.launchTimeZone;
 
   const reloadIfZoneChanged = (): void => {
@@ -30,16 +30,16 @@ export const watchTimeZone = (
     appliedTimeZone = timeZone;
     runDetached(
       'Reloading for the new time zone',
-      notificationTaps.saveForReload().finally(services.reloadApp)
+      notificationTaps.saveTapForReload().finally(services.reloadApp)
     );
   };
 
   lifecycle.onStart(reloadIfZoneChanged);
   lifecycle.onForeground(() => {
-    timer = setTimeout(reloadIfZoneChanged, FOREGROUND_DELAY_MS);
+    reloadTimer = setTimeout(reloadIfZoneChanged, FOREGROUND_DELAY_MS);
   });
-  lifecycle.onBackground(() => clearTimeout(timer));
-  lifecycle.onDispose(() => clearTimeout(timer));
+  lifecycle.onBackground(() => clearTimeout(reloadTimer));
+  lifecycle.onDispose(() => clearTimeout(reloadTimer));
 
   return {
     blockReload: () => {
