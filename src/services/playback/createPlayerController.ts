@@ -97,6 +97,7 @@ export const createPlayerController = (
   };
 
   const pause = (): void => {
+    loader.cancelAutoResume();
     if (!getState().isPlaying) return;
     player.pause();
     markPaused();
@@ -140,6 +141,8 @@ export const createPlayerController = (
   };
 
   const handleEvent = (event: PlayerEvent): void => {
+    // This applies without a source too, because a reconnect can resume playback.
+    if (event.type === 'outputDisconnected') return pause();
     if (!loader.getSourceKind()) return;
     const { status, isPlaying } = getState();
     switch (event.type) {
@@ -161,8 +164,6 @@ export const createPlayerController = (
       case 'buffered':
         if (status === 'buffering') setState({ status: 'ready' });
         return;
-      case 'outputDisconnected':
-        return pause();
       case 'ended':
         return handleEnded();
       case 'failed':

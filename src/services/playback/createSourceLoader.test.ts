@@ -167,6 +167,15 @@ describe('a stream', () => {
     expectStreamingAt(100);
   });
 
+  test('stays paused on reconnect when the headphones were disconnected during the outage', async () => {
+    await fixture.playFrom(100);
+    await setConnectionType('none');
+    await failPlayback();
+    player.emit({ type: 'outputDisconnected' });
+    await setConnectionType('cellular');
+    expect(fixture.getState()).toMatchObject({ status: 'ready', isPlaying: false });
+  });
+
   test('that stalls while no JS timer runs reloads on a player event', async () => {
     await fixture.playFrom(100);
     jest.setSystemTime(Date.now() + 15_000);

@@ -20,6 +20,8 @@ export interface SourceLoader {
   handleFailure(): void;
   /** The source has proved to work, so a later failure gets a reload again. */
   resetReloadCount(): void;
+  /** Keeps playback that a failure interrupted paused at the next reconnect. */
+  cancelAutoResume(): void;
   unload(): void;
 }
 
@@ -130,6 +132,9 @@ export const createSourceLoader = (
     getSourceKind: () => sourceKind,
     resetReloadCount: () => {
       reloadCount = 0;
+    },
+    cancelAutoResume: () => {
+      interruptedAt = -Infinity;
     },
   };
 };
