@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TEST_PASSWORD, TEST_USER } from '../test/builders';
 import { createTestServices } from '../test/createTestServices';
 import { advanceTime } from '../test/renderScreen';
+import { pressButton } from '../test/userActions';
 import { App } from './App';
 
 const launchApp = async services => {
@@ -48,6 +49,13 @@ describe('sign-in', () => {
     await submitSignIn(TEST_USER.email, TEST_PASSWORD);
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  it('marks its fields for password autofill', async () => {
+    await launchApp(createTestServices({ user: null }));
+
+    expect(screen.getByLabelText('E-mail')).toHaveProp('autoComplete', 'username');
+    expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
   });
 
   it('asks for a missing password beside its field', async () => {
@@ -109,6 +117,22 @@ it('opens the app on retry after storage was unreadable', async () => {
 
   services.storage.faults.areReadsFailing = false;
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+it('opens the app on retry after a rendering error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = createTestServices();
+  const playerView = jest.spyOn(services.player, 'View').mockImplementation(() => {
+    throw new Error('Rendering failed');
+  });
+  await launchApp(services);
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  playerView.mockRestore();
+  consoleError.mockRestore();
+
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
