@@ -3,6 +3,9 @@ import { sumValues } from '../utils/sumValues';
 import { idSchema, timestampSchema } from './contentDocuments';
 import { hasText } from './textLimit';
 
+/** An entered time that makes a session longer than this is taken for a mistake. */
+export const MAX_DURATION_HOURS = 12;
+
 export const plannedPhaseSchema = z.object({ name: z.string(), plannedSec: z.number().positive() });
 
 export const coachingSessionSchema = z.object({

@@ -20,6 +20,15 @@ test('moving the start keeps the length', () => {
   );
 });
 
+test.each([
+  ['ends before it starts', '13T09:00', '13T08:00'],
+  ['is over 12 hours long', '12T07:00', '13T08:00'],
+])('moving the start of a period that %s keeps its end', (_name, start, end) => {
+  expect(movePeriod(buildPeriod(start, end), parseTime('13T07:00'))).toEqual(
+    buildPeriod('13T07:00', '13T08:00')
+  );
+});
+
 test('an invalid period makes no record', () => {
   const input = { clientAlias: '', notes: '', period: buildPeriod('13T09:00', '13T08:00') };
   expect(() => createManualSession('id', input, Date.now())).toThrow(RangeError);

@@ -1,10 +1,11 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { normalizeAlias } from './clientAlias';
 import type { CoachingSession } from './coachingSession';
+import { MAX_DURATION_HOURS } from './coachingSession';
 
 const DEFAULT_DURATION_MS = millisecondsInHour;
 const DEFAULT_TIME_STEP_MS = 15 * millisecondsInMinute;
-const MAX_DURATION_HOURS = 12;
+const MAX_DURATION_MS = MAX_DURATION_HOURS * millisecondsInHour;
 
 export interface ManualSessionPeriod {
   startedAt: number;
@@ -24,14 +25,12 @@ export const getDefaultPeriod = (now: number): ManualSessionPeriod => {
   return { startedAt: endedAt - DEFAULT_DURATION_MS, endedAt };
 };
 
-/** Moves the start and keeps the length, as a calendar does. */
-export const movePeriod = (
-  period: ManualSessionPeriod,
-  startedAt: number
-): ManualSessionPeriod => ({
-  startedAt,
-  endedAt: startedAt + period.endedAt - period.startedAt,
-});
+/** Moves the start and keeps a valid length, as a calendar does. Otherwise it keeps the end. */
+export const movePeriod = (period: ManualSessionPeriod, startedAt: number): ManualSessionPeriod => {
+  const durationMs = period.endedAt - period.startedAt;
+  const isDurationValid = durationMs > 0 && durationMs <= MAX_DURATION_MS;
+  return { startedAt, endedAt: isDurationValid ? startedAt + durationMs : period.endedAt };
+};
 
 export const getPeriodError = (
   { startedAt, endedAt }: ManualSessionPeriod,
@@ -39,7 +38,7 @@ export const getPeriodError = (
 ): string | undefined => {
   if (endedAt <= startedAt) return 'The session has to end after it starts.';
   if (endedAt > now) return 'That ends in the future. Add the session once it has taken place.';
-  if (endedAt - startedAt > MAX_DURATION_HOURS * millisecondsInHour) {
+  if (endedAt - startedAt > MAX_DURATION_MS) {
     return `That is more than ${MAX_DURATION_HOURS} hours. Check the dates.`;
   }
   return undefined;
