@@ -31,3 +31,8 @@ test.each([
   const session = buildLiveSession({ segmentStartedAt: parseTime('13T23:30:40') });
   expect(resolveEndAt(session, parseTime(`01T${time}`), parseTime('14T08:00'))).toBe(expected);
 });
+
+test('on the next day, a time before the last phase change does not make a 24-hour session', () => {
+  const session = buildLiveSession({ segmentStartedAt: parseTime('13T10:40') });
+  expect(resolveEndAt(session, parseTime('01T10:30'), parseTime('14T18:00'))).toBeUndefined();
+});

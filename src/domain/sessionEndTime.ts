@@ -1,4 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { MAX_DURATION_HOURS } from './coachingSession';
 import type { LiveSession } from './liveSession';
 import { getTotalSec } from './liveSession';
 
@@ -16,7 +17,7 @@ export const getLastUseAt = (session: LiveSession): number | undefined =>
 
 /**
  * The first occurrence of `pickedAt`'s local time of day in the current segment, or undefined when
- * that occurrence is after `now`.
+ * that occurrence is after `now` or more than `MAX_DURATION_HOURS` into the segment.
  */
 export const resolveEndAt = (
   { segmentStartedAt }: LiveSession,
@@ -30,5 +31,6 @@ export const resolveEndAt = (
     candidate.setDate(candidate.getDate() + 1);
   }
   const endAt = Math.max(segmentStartedAt, candidate.getTime());
-  return endAt <= now ? endAt : undefined;
+  const latestEndAt = Math.min(now, segmentStartedAt + MAX_DURATION_HOURS * millisecondsInHour);
+  return endAt <= latestEndAt ? endAt : undefined;
 };

@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { StorageFailureStrip } from '../../components/StorageFailureStrip';
 import { TimePickerSheet } from '../../components/TimePickerSheet';
 import { Typography } from '../../components/Typography';
+import { MAX_DURATION_HOURS } from '../../domain/coachingSession';
 import type { LiveSession } from '../../domain/liveSession';
 import { getTotalSec } from '../../domain/liveSession';
 import { getLastUseAt, getPlannedEndAt, resolveEndAt } from '../../domain/sessionEndTime';
@@ -94,7 +95,7 @@ export const OverdueSessionView = ({ session }: OverdueSessionViewProps): ReactE
       {isPickInvalid && (
         <NoticeStrip
           tone="danger"
-          message={`Choose a time between ${formatTime(session.segmentStartedAt)}, when the last phase began, and now.`}
+          message={`The last phase began at ${formatTime(session.segmentStartedAt)}. Choose a past time within ${MAX_DURATION_HOURS} hours after that.`}
         />
       )}
       <ListGroup>
