@@ -49,6 +49,13 @@ test.each([
   ['![A diagram](https://host.example/a.png)', 'A diagram'],
   ['| a | b |\r\n| --- | :-: |\r\n| c | d |', 'a · b · c · d ·'],
   ['1\\. Not a list', '1. Not a list'],
+  ['[Anchoring](https://host.example/Anchoring_(NLP))', 'Anchoring'],
+  ['See [the guide][1].\r\n\r\n[1]: https://host.example/guide', 'See the guide.'],
+  ['![][image1] Text\n\n[image1]: <data:image/png;base64,iVBORw0KGgoal>', 'Text'],
+  ['[Coach]: What do you want?', '[Coach]: What do you want?'],
+  ['Q&amp;A in the caf&eacute;', 'Q&A in the café'],
+  ['Name: \\_\\_\\_\\_ and \\*required\\*', 'Name: ____ and *required*'],
+  ['**Bold with *italic* inside**', 'Bold with italic inside'],
 ])('stripMarkdown turns %j into %j', (markdown, expectedText) => {
   expect(stripMarkdown(markdown).replace(/\s+/g, ' ').trim()).toBe(expectedText);
 });

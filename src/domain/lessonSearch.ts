@@ -1,4 +1,5 @@
 import type { Lesson } from './course';
+import { getLessonParser } from './lessonMarkdown';
 import { hasAllTerms, normalizeText, parseSearchTerms } from './textSearch';
 
 export interface LessonSearchEntry {
@@ -18,10 +19,12 @@ const TABLE_OR_RULE_LINE_PATTERN = /^[ |:*_=`-]{3,}\r?$|^```.*/gm;
 const HEADING_BEFORE_TEXT_PATTERN = /^#{1,6} .*$(?=\s+\S)/gm;
 const ROW_START_PATTERN = /^\|/gm;
 const LINE_PREFIX_PATTERN = /^[ \t]*(?:(?:#{1,6}|[-*+]|\d+[.)]) +|> ?)+/gm;
-const LINK_PATTERN = /!?\[([^[\]]*)\]\([^()]*\)/g;
-const EMPHASIS_PATTERN = /([*~`]{1,3})([^\s*~`](?:[^*~`]*[^\s*~`])?)\1/g;
-const UNDERSCORE_EMPHASIS_PATTERN = /\b(_{1,3})([^\s_](?:[^_]*[^\s_])?)\1\b/g;
-const ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
+const LINK_DEFINITION_PATTERN = /^ {0,3}\[[^[\]]+\]: *<?(?:https?|mailto|data):.*/gm;
+/** `[text](address)`, whose address may hold parentheses, or `[text][reference]`. */
+const LINK_PATTERN = /!?\[([^[\]]*)\](?:\([^()]*(?:\([^()]*\)[^()]*)*\)|\[[^[\]]*\])/g;
+const EMPHASIS_PATTERN = /([*~`]{1,3})([^\s*~`](?:[^*~`]*[^\s*~`])?)(?<!\\)\1/g;
+const UNDERSCORE_EMPHASIS_PATTERN = /\b(_{1,3})([^\s_](?:[^_]*[^\s_])?)(?<!\\)\1\b/g;
+const ESCAPE_OR_ENTITY_PATTERN = /\\[!-/:-@[-`{-~]|&#?\w+;/g;
 
 /**
  * An approximation of the rendered text; parsing a whole catalog would take too long. A dot follows
@@ -32,10 +35,13 @@ export const stripMarkdown = (markdown: string): string =>
     .replace(TABLE_OR_RULE_LINE_PATTERN, '')
     .replace(HEADING_BEFORE_TEXT_PATTERN, '$& ·')
     .replace(LINE_PREFIX_PATTERN, '')
+    .replace(LINK_DEFINITION_PATTERN, '')
     .replace(LINK_PATTERN, '$1')
     .replace(EMPHASIS_PATTERN, '$2')
+    // The first pass removes only the inner pair of nested emphasis.
+    .replace(EMPHASIS_PATTERN, '$2')
     .replace(UNDERSCORE_EMPHASIS_PATTERN, '$2')
-    .replace(ESCAPE_PATTERN, '$1')
+    .replace(ESCAPE_OR_ENTITY_PATTERN, match => getLessonParser().utils.unescapeAll(match))
     .replace(ROW_START_PATTERN, '')
     .replaceAll('|', ' · ');
 
