@@ -24,6 +24,10 @@ test.each([
 test.each([
   ['See https://school.example/a?b=1.', ['https://school.example/a?b=1']],
   ['See www.example.com/faq, then ask.', ['https://www.example.com/faq']],
+  ['Open "www.example.com/faq" first.', ['https://www.example.com/faq']],
+  ['<p>www.example.com/faq</p>', ['https://www.example.com/faq']],
+  ['See www.example.com/Anchoring_(NLP).', ['https://www.example.com/Anchoring_(NLP)']],
+  ['See www.szkoła.example.', ['https://www.xn--szkoa-n7a.example']],
   ['Write to office@example.com.', ['mailto:office@example.com']],
   ['Open notes.md and listen.It helps.', []],
   ['[Run](javascript:alert(1))', []],

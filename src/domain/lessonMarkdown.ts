@@ -49,7 +49,12 @@ export const getLessonParser = (): MarkdownIt => {
     // Without this, a file name such as "notes.md" and a missing space after a period are links.
     parser.linkify.set({ fuzzyLink: false });
     parser.linkify.add('www.', {
-      validate: /^[\w-]+(\.[\w-]+)+([/?#]\S*[^\s.,;:!?)])?/,
+      validate: (text, index, linkify) => {
+        // The address ends where it would with a scheme. The length excludes the prefix.
+        const prefix = '//www.';
+        const length = linkify.testSchemaAt(prefix + text.slice(index), 'https:', 0);
+        return Math.max(0, length - prefix.length);
+      },
       normalize: match => {
         match.url = `https://${match.url}`;
       },
