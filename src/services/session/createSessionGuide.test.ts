@@ -190,6 +190,17 @@ test('adding a session again after a full disk stores one record', async () => {
   ]);
 });
 
+test('an added session counts toward a practice seal', async () => {
+  const account = await openTestAccount();
+  await saveSessions(account, buildSessionSeries(24));
+  const period = { startedAt: Date.now() - 10 * MINUTE_MS, endedAt: Date.now() };
+
+  await account.sessionGuide.addSession({ clientAlias: '', notes: '', period });
+  await flushPromises();
+
+  expect(account.seals.store.get('practice:25')).toBeDefined();
+});
+
 test('awards no practice seal for a 25th session that could not be stored', async () => {
   const account = await startTestSession();
   await saveSessions(account, buildSessionSeries(24));
