@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import { FONT_FAMILIES } from '../../theme/typography';
 
 const typeQuery = async query => {
   fireEvent.changeText(screen.getByPlaceholderText('Search lessons'), query);
@@ -12,6 +13,14 @@ test('says when nothing matches', async () => {
   await typeQuery('xylophone');
 
   expect(screen.getByText('No lessons found')).toBeVisible();
+});
+
+test('highlights the match', async () => {
+  await renderScreen('LessonSearch');
+
+  await typeQuery('TITLE 3');
+
+  expect(screen.getByText('title')).toHaveStyle({ fontFamily: FONT_FAMILIES.semibold });
 });
 
 test('reads the texts once, not per keystroke', async () => {

@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { arrangeDiary, buildDiaryEntry } from '../../../test/diaryBuilders';
+import { advanceTime, renderScreen } from '../../../test/renderScreen';
+import * as diarySearch from '../../domain/diarySearch';
+import { FONT_FAMILIES } from '../../theme/typography';
+
+const renderSearch = () =>
+  renderScreen('DiarySearch', {
+    arrange: arrangeDiary({ entries: [buildDiaryEntry({ body: 'A workshop in Łódź today' })] }),
+  });
+
+const typeQuery = async query => {
+  fireEvent.changeText(screen.getByPlaceholderText('Search the diary'), query);
+  await advanceTime(100);
+};
+
+test('highlights the match', async () => {
+  await renderSearch();
+
+  await typeQuery('lodz');
+
+  expect(screen.getByText('Łódź')).toHaveStyle({ fontFamily: FONT_FAMILIES.semibold });
+});
+
+test('normalizes the texts once, not per keystroke', async () => {
+  const buildSearchDocument = jest.spyOn(diarySearch, 'buildSearchDocument');
+  await renderSearch();
+
+  await typeQuery('work');
+  await typeQuery('workshop');
+
+  expect(screen.getByText('1 result')).toBeVisible();
+  expect(buildSearchDocument).toHaveBeenCalledTimes(1);
+});
