@@ -29,6 +29,10 @@ export const getResumePositionSec = (
   return Math.max(0, saved.positionSec - (needsRewind(saved, now) ? REWIND_SEC : 0));
 };
 
+/** A position past the published duration disproves it, so the duration is unknown (0). */
+export const getKnownDurationSec = (publishedSec: number, positionSec = 0): number =>
+  positionSec > publishedSec + END_MARGIN_SEC ? 0 : publishedSec;
+
 /** Stays 1 s before the end, because a seek to the end itself ends even a paused player. */
 export const clampPositionSec = (positionSec: number, durationSec: number): number =>
   Math.max(0, durationSec > 0 ? Math.min(positionSec, durationSec - 1) : positionSec);

@@ -56,6 +56,33 @@ describe('opening a lesson', () => {
     expect(player.positionSec).toBe(0);
   });
 
+  test('resumes past the published duration when the video is longer', async () => {
+    player.durationSec = 1500;
+    await fixture.writeWebsitePosition(1002);
+    await fixture.openLesson();
+    expect(player.positionSec).toBe(1002);
+  });
+
+  test('starts at 0 when it was stopped in the last 5 s of a longer video', async () => {
+    player.durationSec = 1500;
+    await fixture.writeWebsitePosition(1497);
+    await fixture.openLesson();
+    expect(player.positionSec).toBe(0);
+  });
+
+  test('starts at 0 when the saved position is past both durations', async () => {
+    await fixture.writeWebsitePosition(5000);
+    await fixture.openLesson();
+    expect(player.positionSec).toBe(0);
+  });
+
+  test('follows the website past the published duration when the video is longer', async () => {
+    player.durationSec = 1500;
+    await fixture.openLesson();
+    await fixture.writeWebsitePosition(1002);
+    expect(player.positionSec).toBe(1002);
+  });
+
   test('finds the same second after an app kill', async () => {
     await fixture.playFrom(744);
     await advanceSeconds(10);

@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import type { PodcastEpisode } from '../../domain/contentDocuments';
 import type { LessonProgress } from '../../domain/lessonProgress';
-import { getResumePositionSec, needsRewind, type SavedPosition } from '../../domain/playback';
+import {
+  getKnownDurationSec,
+  getResumePositionSec,
+  needsRewind,
+  type SavedPosition,
+} from '../../domain/playback';
 import type { ReadonlyStore, RecordStoreState } from '../../store/createRecordStore';
 import type { Unsubscribe } from '../../types/device';
 import { createEmitter } from '../../utils/createEmitter';
@@ -78,8 +83,11 @@ export const createPlayback = (
   const getSavedPosition = ({ kind, id }: PlaybackItem): SavedPosition | undefined =>
     kind === 'lesson' ? stores.progress.get(id) : podcast.progress.get(id);
 
-  const getResumeSec = (item: PlaybackItem): number =>
-    getResumePositionSec(getSavedPosition(item), item.durationSec, Date.now());
+  const getResumeSec = (item: PlaybackItem): number => {
+    const saved = getSavedPosition(item);
+    const durationSec = getKnownDurationSec(item.durationSec, saved?.positionSec);
+    return getResumePositionSec(saved, durationSec, Date.now());
+  };
 
   /** Applies the resume rules to an item that stayed in the player since it was paused. */
   const reopenPausedItem = (): void => {
@@ -146,11 +154,13 @@ export const createPlayback = (
   };
 
   const applyRemotePosition = (next: ProgressState, previous: ProgressState): void => {
-    const { item, isPlaying, positionSec } = store.getState();
+    const { item, isPlaying, positionSec, durationSec } = store.getState();
     if (item?.kind !== 'lesson' || isPlaying) return;
-    const savedSec = next.records.get(item.id)?.positionSec ?? 0;
+    const saved = next.records.get(item.id);
+    const savedSec = saved?.positionSec ?? 0;
     const hasChanged = savedSec !== (previous.records.get(item.id)?.positionSec ?? 0);
-    if (hasChanged && savedSec !== Math.floor(positionSec)) controller.moveTo(getResumeSec(item));
+    if (!hasChanged || savedSec === Math.floor(positionSec)) return;
+    controller.moveTo(getResumePositionSec(saved, durationSec, Date.now()));
   };
 
   applyRate();

@@ -1,4 +1,9 @@
-import { clampPositionSec, isPositionJump } from '../../domain/playback';
+import {
+  clampPositionSec,
+  getKnownDurationSec,
+  isNearEnd,
+  isPositionJump,
+} from '../../domain/playback';
 import type { Unsubscribe } from '../../types/device';
 import type { PlayerEvent } from '../../types/player';
 import { createEmitter } from '../../utils/createEmitter';
@@ -119,13 +124,16 @@ export const createPlayerController = (
 
   const handleLoaded = (measuredSec: number): void => {
     const isMeasured = Number.isFinite(measuredSec) && measuredSec > 0;
-    const durationSec = isMeasured ? measuredSec : getState().durationSec;
+    const { durationSec: previousDurationSec, positionSec } = getState();
+    const durationSec = isMeasured ? measuredSec : previousDurationSec;
     watchdog.cancel();
     positionChangedAt = Date.now();
     playedSinceSeekSec = 0;
     setState({ status: 'ready', durationSec });
     // The media can be shorter than the duration that the school published.
-    if (isMeasured && getState().positionSec >= Math.floor(durationSec)) moveTo(0);
+    if (isMeasured && positionSec >= Math.floor(durationSec)) moveTo(0);
+    // Without a duration, the start position could not be checked against the end.
+    else if (previousDurationSec === 0 && isNearEnd(positionSec, durationSec)) moveTo(0);
     if (!getState().isPlaying) return;
     markPlaying();
     player.play();
@@ -181,12 +189,13 @@ export const createPlayerController = (
     subscribe: events.subscribe,
     open: (item, startSec) => {
       pause();
+      const durationSec = getKnownDurationSec(item.durationSec, startSec);
       setState({
         item,
         status: 'loading',
         hasStarted: false,
-        positionSec: clampPositionSec(startSec, item.durationSec),
-        durationSec: item.durationSec,
+        positionSec: clampPositionSec(startSec, durationSec),
+        durationSec,
       });
       loader.load();
     },
