@@ -30,10 +30,10 @@ export const createFakePhoneCalendar = (): FakePhoneCalendar => {
       return calendar.permission;
     },
     hasEntry: async entryId => getEntries().has(entryId),
-    findEntryId: async ({ title, startsAt }) =>
-      [...getEntries()].find(
-        ([, entry]) => entry.title === title && entry.startsAt === startsAt
-      )?.[0],
+    findEntries: async ({ title, startsAt }) =>
+      [...getEntries()]
+        .filter(([, entry]) => entry.title === title && entry.startsAt === startsAt)
+        .map(([id, { location, notes }]) => ({ id, location, notes })),
     createEntry: async entry => {
       if (!calendar.hasWritableCalendar) return undefined;
       const entryId = createRecordId();

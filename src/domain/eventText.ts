@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { PhoneCalendarEntry } from '../types/phoneCalendar';
+import type { ExistingCalendarEntry, PhoneCalendarEntry } from '../types/phoneCalendar';
 import { formatTimeOfDay } from '../utils/formatDates';
 import { countEventDays } from './calendarDays';
 import { getEventEnd, hasValidEnd } from './calendarEvent';
@@ -33,4 +33,16 @@ export const buildPhoneCalendarEntry = (event: SchoolEvent): PhoneCalendarEntry 
   location: getEventPlace(event) ?? '',
   // Android's calendar has no URL field.
   notes: [parseMeetingUrl(event.meetingUrl), event.description].filter(Boolean).join('\n\n'),
+});
+
+/** Brings `existing` up to date with `entry`, and keeps text that the user may have written. */
+export const mergePhoneCalendarEntry = (
+  existing: ExistingCalendarEntry,
+  entry: PhoneCalendarEntry
+): PhoneCalendarEntry => ({
+  ...entry,
+  location: entry.location || existing.location,
+  notes: existing.notes.includes(entry.notes)
+    ? existing.notes
+    : `${entry.notes}\n\n${existing.notes}`.trim(),
 });

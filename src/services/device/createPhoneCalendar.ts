@@ -59,13 +59,13 @@ export const createPhoneCalendar = (): PhoneCalendar => ({
 
   hasEntry: async entryId => (await findEvent(entryId)) !== undefined,
 
-  findEntryId: async ({ title, startsAt, endsAt }) => {
+  findEntries: async ({ title, startsAt, endsAt }) => {
     const calendars = await getCalendars(EntityTypes.EVENT);
-    if (calendars.length === 0) return undefined;
+    if (calendars.length === 0) return [];
     const events = await listEvents(calendars, new Date(startsAt), new Date(endsAt));
-    return events.find(
-      event => event.title === title && new Date(event.startDate).getTime() === startsAt
-    )?.id;
+    return events
+      .filter(event => event.title === title && new Date(event.startDate).getTime() === startsAt)
+      .map(({ id, location, notes }) => ({ id, location: location ?? '', notes: notes ?? '' }));
   },
 
   createEntry: async entry => {

@@ -2,6 +2,7 @@ import { OTHER_USER } from '../../../test/builders';
 import { buildEvent, simulateForeground } from '../../../test/calendarBuilders';
 import { createTestServices } from '../../../test/createTestServices';
 import { flushPromises, openTestAccount } from '../../../test/openTestAccount';
+import { buildPhoneCalendarEntry } from '../../domain/eventText';
 
 const EVENT = buildEvent();
 
@@ -42,6 +43,37 @@ test('an entry without a local record is not duplicated', async () => {
   await (await openTestAccount(services, OTHER_USER)).schedule.calendarExport.addEvent(EVENT);
 
   expect(await listEntries()).toHaveLength(1);
+});
+
+test('a reused entry gets the current link and keeps its notes', async () => {
+  const { phoneCalendar, calendarExport, listEntries } = await setUp();
+  phoneCalendar.entries.set('entry-1', { ...buildPhoneCalendarEntry(EVENT), notes: 'Bring tea' });
+
+  await calendarExport.addEvent(EVENT);
+
+  expect(await listEntries()).toMatchObject([{ notes: `${EVENT.meetingUrl}\n\nBring tea` }]);
+});
+
+test('a reused entry does not repeat a link that it has', async () => {
+  const { phoneCalendar, calendarExport, listEntries } = await setUp();
+  phoneCalendar.entries.set('entry-1', buildPhoneCalendarEntry(EVENT));
+
+  await calendarExport.addEvent(EVENT);
+
+  expect(await listEntries()).toMatchObject([{ notes: EVENT.meetingUrl }]);
+});
+
+test('two events with the same title and start get one entry each', async () => {
+  const { calendarExport, listEntries } = await setUp();
+  const otherEvent = buildEvent({ id: 'event-2', meetingUrl: 'https://meet.example/other' });
+  await calendarExport.addEvent(EVENT);
+
+  await calendarExport.addEvent(otherEvent);
+
+  expect(await listEntries()).toMatchObject([
+    { notes: EVENT.meetingUrl },
+    { notes: otherEvent.meetingUrl },
+  ]);
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import { z } from 'zod/v3';
 import type { CalendarEvent } from '../../domain/calendarEvent';
-import { buildPhoneCalendarEntry } from '../../domain/eventText';
+import { buildPhoneCalendarEntry, mergePhoneCalendarEntry } from '../../domain/eventText';
 import type { RecordStore } from '../../store/createRecordStore';
 import { createRecordStore } from '../../store/createRecordStore';
+import type { PhoneCalendarEntry } from '../../types/phoneCalendar';
 import { createSerialQueue } from '../../utils/createSerialQueue';
 import { logWarning } from '../../utils/logWarning';
 import { runDetached } from '../../utils/runDetached';
@@ -63,14 +64,26 @@ export const createCalendarExport = (
     }
   };
 
+  /** An entry outlasts its record at sign-out, and may come from the user's other phone. */
+  const reuseEntry = async (entry: PhoneCalendarEntry): Promise<string | undefined> => {
+    const usedIds = [...records.getState().records.values()].map(({ entryId }) => entryId);
+    const matches = await phoneCalendar.findEntries(entry);
+    const existing = matches.find(({ id }) => !usedIds.includes(id));
+    if (!existing) return undefined;
+    // The entry can be in a read-only calendar.
+    await phoneCalendar
+      .updateEntry(existing.id, mergePhoneCalendarEntry(existing, entry))
+      .catch((error: unknown) => logWarning('Updating a reused calendar entry failed', error));
+    return existing.id;
+  };
+
   const addEvent = async (event: CalendarEvent): Promise<CalendarExportResult> => {
     if ((await phoneCalendar.requestPermission()) !== 'granted') return 'permissionDenied';
     await records.load();
     if (await syncEntry(event)) return 'alreadyAdded';
 
     const entry = buildPhoneCalendarEntry(event);
-    // An entry outlasts its record at sign-out, and may come from the user's other phone.
-    const existingEntryId = await phoneCalendar.findEntryId(entry);
+    const existingEntryId = await reuseEntry(entry);
     const entryId = existingEntryId ?? (await phoneCalendar.createEntry(entry));
     if (entryId === undefined) return 'noCalendar';
     runDetached(
