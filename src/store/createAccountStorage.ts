@@ -45,8 +45,9 @@ export const createAccountStorage = (storage: KeyValueStorage, uid: string): Acc
 
   const listIds = async (collection: string): Promise<string[]> => {
     const prefix = getKey(collection, '');
-    const keys = await listKeys();
-    return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+    const keys = [...(await listKeys()), ...unsavedValues.keys()];
+    const ids = keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+    return [...new Set(ids)];
   };
 
   const clearFailureIfAllSaved = (): void => {

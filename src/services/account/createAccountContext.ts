@@ -26,9 +26,9 @@ export interface AccountContext extends AuthUser {
 
 export const createAccountContext = (
   services: Services,
-  { uid, email }: AuthUser
+  { uid, email }: AuthUser,
+  storage: AccountStorage = createAccountStorage(services.storage, uid)
 ): AccountContext => {
-  const storage = createAccountStorage(services.storage, uid);
   const lifecycle = createLifecycle(services);
   const is24HourClock = createStore(() => services.localization.uses24HourClock());
   const queryClient = new QueryClient({

@@ -4,6 +4,7 @@ import { flushPromises } from '../../../test/openTestAccount';
 import { createAccountManager } from './createAccountManager';
 
 const ENTRY = { id: 'entry-1', kind: 'free', body: 'Private', createdAt: 1, updatedAt: 1 };
+const UNSAVED_ENTRY = { ...ENTRY, id: 'entry-2' };
 let services;
 let manager;
 
@@ -101,6 +102,15 @@ describe('when the sign-in expires', () => {
     await switchUser(OTHER_USER);
 
     expect(updateRow).not.toHaveBeenCalledWith(OTHER_USER.uid, 'lesson-1', expect.anything());
+  });
+
+  it('has an entry that a full disk left unsaved when the user returns', async () => {
+    services.storage.faults.isDiskFull = true;
+    await expect(getAccount().stores.diaryEntries.save('entry-2', UNSAVED_ENTRY)).rejects.toThrow();
+
+    await switchUser(TEST_USER);
+
+    expect(await readEntries()).toContainEqual(UNSAVED_ENTRY);
   });
 
   it('has everything when the first user returns', async () => {

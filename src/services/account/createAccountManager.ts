@@ -33,6 +33,8 @@ export interface AccountManager {
 export const createAccountManager = (services: Services): AccountManager => {
   const { auth, storage, notifier, mediaFiles } = services;
   const state = createStore<AccountState>(() => ({ phase: 'loading' }));
+  // By uid. A storage holds the changes that a full disk left unsaved.
+  const expiredStorages = new Map<string, AccountStorage>();
   let lastTransition = Promise.resolve();
   let unsubscribeFromAuth: Unsubscribe | undefined;
 
@@ -59,8 +61,11 @@ export const createAccountManager = (services: Services): AccountManager => {
       changeState({ phase: 'storageFailure' });
     }));
 
-  const openUser = async (user: AuthUser): Promise<void> =>
-    changeState({ phase: 'open', account: await openAccount(services, user) });
+  const openUser = async (user: AuthUser): Promise<void> => {
+    const account = await openAccount(services, user, expiredStorages.get(user.uid));
+    expiredStorages.delete(user.uid);
+    changeState({ phase: 'open', account });
+  };
 
   const finishSignOut = async (uid: string, accountStorage: AccountStorage): Promise<void> => {
     await accountStorage.wipe();
@@ -78,6 +83,7 @@ export const createAccountManager = (services: Services): AccountManager => {
     if (user && user.uid === account?.uid) return;
 
     if (account) {
+      expiredStorages.set(account.uid, account.storage);
       changeState({ phase: 'signedOut', expiredEmail: account.email });
       await notifier.cancelAll();
       await clearActiveAccount(storage);

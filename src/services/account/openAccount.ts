@@ -1,3 +1,4 @@
+import type { AccountStorage } from '../../store/createAccountStorage';
 import type { AuthUser } from '../../types/backend';
 import type { Services } from '../../types/services';
 import type { Catalog } from '../catalog/createCatalog';
@@ -53,8 +54,12 @@ export interface Account extends AccountContext {
 }
 
 /** Opens the account from storage alone. Requests begin at `lifecycle.start`. */
-export const openAccount = async (services: Services, user: AuthUser): Promise<Account> => {
-  const context = createAccountContext(services, user);
+export const openAccount = async (
+  services: Services,
+  user: AuthUser,
+  storage?: AccountStorage
+): Promise<Account> => {
+  const context = createAccountContext(services, user, storage);
   const { stores, lifecycle } = context;
   const profile = createProfile(context);
   const catalog = createCatalog(context);
