@@ -51,6 +51,16 @@ it('skips a malformed lesson with one warning', async () => {
   expect(warn).toHaveBeenCalledTimes(1);
 });
 
+it('repairs a malformed progress row and keeps its completion', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const reference = admin.firestore.doc(`users/${id}/progress/${id}`);
+  await reference.set({ positionSec: 12.5, completed: true, updatedAt: Timestamp.fromMillis(1) });
+
+  await uploadRow({ positionSec: 30, updatedAt: Date.now() });
+
+  expect((await reference.get()).data()).toMatchObject({ positionSec: 30, completed: true });
+});
+
 it('rejects a read offline, where Firestore would report no documents', async () => {
   await disableNetwork(clients.firestore);
 

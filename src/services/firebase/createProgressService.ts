@@ -32,7 +32,9 @@ export const createProgressService = ({ auth, firestore }: FirebaseClients): Pro
       firestore,
       async transaction => {
         const snapshot = await transaction.get(reference);
-        const write = buildWrite(parseDocument(snapshot, serverProgressSchema));
+        const merged = buildWrite(parseDocument(snapshot, serverProgressSchema));
+        // The rules refuse to undo a completion, also that of a malformed row.
+        const write = snapshot.get('completed') === true ? { ...merged, completed: true } : merged;
         const time =
           write.updatedAt === 'serverTime'
             ? serverTimestamp()
