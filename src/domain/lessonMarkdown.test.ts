@@ -25,6 +25,8 @@ test.each([
   ['See https://school.example/a?b=1.', ['https://school.example/a?b=1']],
   ['See www.example.com/faq, then ask.', ['https://www.example.com/faq']],
   ['Open "www.example.com/faq" first.', ['https://www.example.com/faq']],
+  ['Open “https://example.com/faq”, then ask.', ['https://example.com/faq']],
+  ['Open „www.example.com/faq.“', ['https://www.example.com/faq']],
   ['<p>www.example.com/faq</p>', ['https://www.example.com/faq']],
   ['See www.example.com/Anchoring_(NLP).', ['https://www.example.com/Anchoring_(NLP)']],
   ['See www.szkoła.example.', ['https://www.xn--szkoa-n7a.example']],
@@ -33,4 +35,14 @@ test.each([
   ['[Run](javascript:alert(1))', []],
 ])('the links of %j are %j', (markdown, expectedUrls) => {
   expect(listLinkUrls(markdown)).toEqual(expectedUrls);
+});
+
+test('a closing quote after a bare address stays in the text', () => {
+  expect(getLessonParser().renderInline('“https://example.com/faq”')).toBe(
+    '“<a href="https://example.com/faq">https://example.com/faq</a>”'
+  );
+});
+
+test('a heading after a byte order mark is a heading', () => {
+  expect(getLessonParser().parse('\uFEFF# Listening', {})[0].type).toBe('heading_open');
 });

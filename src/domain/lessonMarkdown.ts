@@ -1,6 +1,7 @@
 import MarkdownIt, { type StateCore, type Token } from 'markdown-it';
 
 const REMOTE_IMAGE_PATTERN = /^https?:\/\//i;
+const CLOSING_QUOTE_PATTERN = /[.,!?]?[“”‘’«»]+$/;
 
 let parser: MarkdownIt | undefined;
 
@@ -33,12 +34,25 @@ const hoistImages = (state: StateCore, tokens: Token[]): Token[] => {
   });
 };
 
+/** The linkifier ends a bare address before a straight quote, but not before a typographic one. */
+const moveQuotesOutOfLinks = (state: StateCore, tokens: Token[]): Token[] =>
+  tokens.flatMap((token, index) => {
+    if (token.type !== 'link_close' || token.markup !== 'linkify') return [token];
+    const [opening, address] = tokens.slice(index - 2, index);
+    const quote = address?.content.match(CLOSING_QUOTE_PATTERN)?.[0];
+    if (!opening || !address || !quote) return [token];
+
+    address.content = address.content.slice(0, -quote.length);
+    opening.attrSet('href', opening.attrGet('href')?.slice(0, -encodeURI(quote).length) ?? '');
+    return [token, Object.assign(new state.Token('text', '', 0), { content: quote })];
+  });
+
 const adaptInlineTokens = (state: StateCore): void => {
   for (const block of state.tokens) {
     if (!block.children) continue;
     // The renderer treats a hard break as a block, which ends the emphasis around it.
     for (const token of block.children) if (token.type === 'hardbreak') token.type = 'softbreak';
-    block.children = hoistImages(state, block.children);
+    block.children = hoistImages(state, moveQuotesOutOfLinks(state, block.children));
   }
 };
 
@@ -58,6 +72,9 @@ export const getLessonParser = (): MarkdownIt => {
       normalize: match => {
         match.url = `https://${match.url}`;
       },
+    });
+    parser.core.ruler.after('normalize', 'strip_byte_order_mark', state => {
+      state.src = state.src.replace(/^\uFEFF/, '');
     });
     parser.core.ruler.push('adapt_inline_tokens', adaptInlineTokens);
   }
