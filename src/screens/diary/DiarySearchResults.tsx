@@ -1,12 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
 import { Typography } from '../../components/Typography';
 import { getDiaryItemKey } from '../../domain/diaryItems';
-import { searchDiary } from '../../domain/diarySearch';
+import { type DiarySearchDocument, searchDiary } from '../../domain/diarySearch';
 import { parseSearchTerms } from '../../domain/textSearch';
 import { useNow } from '../../hooks/useNow';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
@@ -27,6 +27,7 @@ export const DiarySearchResults = memo(function DiarySearchResults({
   query,
 }: DiarySearchResultsProps): ReactElement {
   const padding = useScreenPadding();
+  const listRef = useRef<FlatList<DiarySearchDocument>>(null);
   const now = useNow();
   const openItem = useOpenDiaryItem();
   const records = useDiaryRecords();
@@ -36,6 +37,10 @@ export const DiarySearchResults = memo(function DiarySearchResults({
     () => (documents && terms.length > 0 ? searchDiary(documents, terms) : []),
     [documents, terms]
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const renderEmptyState = (): ReactElement => {
     if (records === 'error') return <DiaryReadError />;
@@ -68,6 +73,7 @@ export const DiarySearchResults = memo(function DiarySearchResults({
 
   return (
     <FlatList
+      ref={listRef}
       data={results}
       keyExtractor={({ item }) => getDiaryItemKey(item)}
       renderItem={({ item }) => (

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { arrangeDiary, buildDiaryEntry } from '../../../test/diaryBuilders';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
 import * as diarySearch from '../../domain/diarySearch';
@@ -20,6 +21,16 @@ test('highlights the match', async () => {
   await typeQuery('lodz');
 
   expect(screen.getByText('Łódź')).toHaveStyle({ fontFamily: FONT_FAMILIES.semibold });
+});
+
+test('scrolls to the first result when the query changes', async () => {
+  await renderSearch();
+  await typeQuery('work');
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await typeQuery('workshop');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });
 
 test('normalizes the texts once, not per keystroke', async () => {
