@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, renderScreen } from '../../../test/renderScreen';
-import { buildLiveSession, MINUTE_MS } from '../../../test/sessionBuilders';
+import { buildCoachingSession, buildLiveSession, MINUTE_MS } from '../../../test/sessionBuilders';
 import { pressButton } from '../../../test/userActions';
 
 const renderLiveSession = (overrides = {}) =>
@@ -20,6 +20,19 @@ test('the goal stays pinned in the next phase', async () => {
   await pressButton('Next phase');
   expect(screen.getByText('What else?')).toBeOnTheScreen();
   expect(screen.getByText('Decide on the offer')).toBeOnTheScreen();
+});
+
+test('the previous goal of the same client can be reused', async () => {
+  const previousSession = buildCoachingSession({ clientAlias: 'Heron', goal: 'Delegate more' });
+  const { account } = await renderScreen('LiveSession', {
+    arrange: async ({ stores }) => {
+      await stores.coachingSessions.save(previousSession.id, previousSession);
+      await stores.liveSession.set(buildLiveSession({ id: 'next-session', clientAlias: 'heron' }));
+    },
+  });
+  await pressButton('Pin the client’s goal');
+  await pressButton('Use last time’s goal');
+  expect(account.stores.liveSession.getState().goal).toBe('Delegate more');
 });
 
 test('a note over the limit is rejected with a message', async () => {
