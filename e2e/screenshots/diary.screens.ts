@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { startOfToday } from 'date-fns/startOfToday';
 import { shiftWeek } from '../../src/domain/weekOverview';
 import { getWeekStartKey, toDateKey } from '../../src/utils/dateKeys';
 import {
@@ -34,7 +35,8 @@ const writeDiary = async (page, uid) => {
     ],
     promptAnswers: [
       buildDiaryAnswer({
-        answeredAt: getTimeHoursAgo(1),
+        // Early on a Monday, an hour ago is in the previous week.
+        answeredAt: Math.max(getTimeHoursAgo(1), startOfToday().getTime()),
         text: 'A little nervous about the silence exercise tonight.',
       }),
     ],

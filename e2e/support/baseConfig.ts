@@ -5,6 +5,10 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
+const TIME_ZONE = 'Europe/Warsaw';
+
+// The tests and the demo school's seed must agree with the browser on today's date.
+process.env.TZ = TIME_ZONE;
 
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;
 
@@ -18,7 +22,7 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
-    timezoneId: 'Europe/Warsaw',
+    timezoneId: TIME_ZONE,
     locale: 'en-GB',
     // Chromium asks for this when a page loaded offline later contacts the emulators.
     permissions: ['local-network-access'],
