@@ -230,6 +230,14 @@ describe('the sleep timer', () => {
     expect(player).toMatchObject({ positionSec: 500, isPlaying: false });
   });
 
+  test('turns off when playback ends before it', async () => {
+    await fixture.changeSettings({ autoplayNext: false });
+    await fixture.playFrom(800);
+    playback.sleepTimer.set(5);
+    await advanceSeconds(110);
+    expect(playback.sleepTimer.state.getState().setting).toBe('off');
+  });
+
   test('does not count a pause', async () => {
     await fixture.openLesson();
     playback.sleepTimer.set(5);

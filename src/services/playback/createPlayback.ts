@@ -124,7 +124,7 @@ export const createPlayback = (
   };
 
   const playNextLesson = (): void => {
-    if (sleepTimer.state.getState().setting === 'endOfItem') return sleepTimer.set('off');
+    if (sleepTimer.state.getState().setting === 'endOfItem') return;
     const { item } = store.getState();
     if (item?.kind !== 'lesson' || !stores.settings.getState().autoplayNext) return;
     const nextLesson = catalog.findLesson(item.id)?.nextLesson;
@@ -165,7 +165,10 @@ export const createPlayback = (
 
   applyRate();
   controller.subscribe(event => {
-    if (event.type === 'ended') playNextLesson();
+    if (event.type !== 'ended') return;
+    playNextLesson();
+    // Otherwise the timer's remainder would pause the next playback, even days later.
+    if (!store.getState().isPlaying) sleepTimer.set('off');
   });
   lifecycle.onDispose(stores.settings.subscribe(applyRate));
   lifecycle.onDispose(stores.progress.subscribe(applyRemotePosition));
