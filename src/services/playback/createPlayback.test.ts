@@ -83,6 +83,15 @@ describe('opening a lesson', () => {
     expect(player.positionSec).toBe(1002);
   });
 
+  test('follows the website past the published duration while the video loads', async () => {
+    player.hangingUrls.add(buildLessonDocument(1).videoUrl);
+    await fixture.writeWebsitePosition(300);
+    await fixture.openLesson();
+    await fixture.writeWebsitePosition(1002);
+    player.emit({ type: 'loaded', durationSec: 1500 });
+    expect(fixture.getState().positionSec).toBe(1002);
+  });
+
   test('finds the same second after an app kill', async () => {
     await fixture.playFrom(744);
     await advanceSeconds(10);

@@ -154,13 +154,17 @@ export const createPlayback = (
   };
 
   const applyRemotePosition = (next: ProgressState, previous: ProgressState): void => {
-    const { item, isPlaying, positionSec, durationSec } = store.getState();
+    const { item, status, isPlaying, positionSec, durationSec } = store.getState();
     if (item?.kind !== 'lesson' || isPlaying) return;
     const saved = next.records.get(item.id);
     const savedSec = saved?.positionSec ?? 0;
     const hasChanged = savedSec !== (previous.records.get(item.id)?.positionSec ?? 0);
     if (!hasChanged || savedSec === Math.floor(positionSec)) return;
-    controller.moveTo(getResumePositionSec(saved, durationSec, Date.now()));
+    // Until the source has loaded, the duration is only the published one.
+    if (status === 'loading' || isFailureStatus(status)) {
+      store.setState({ durationSec: getKnownDurationSec(durationSec, savedSec) });
+    }
+    controller.moveTo(getResumePositionSec(saved, store.getState().durationSec, Date.now()));
   };
 
   applyRate();
