@@ -20,8 +20,8 @@ const mediaSourceSchema = z.object({
 
 export const mediaFileSchema = mediaSourceSchema.extend({
   /**
-   * `damaged` is a verified video that the player failed on. `unavailable` is an image that the
-   * server refuses, and that the online text lacks too.
+   * `damaged` is a verified video that the player failed on. `unavailable` is an image that
+   * cannot be fetched, and that the online text lacks too.
    */
   state: z.enum(['partial', 'complete', 'damaged', 'unavailable']),
   sizeBytes: z.number().optional(),

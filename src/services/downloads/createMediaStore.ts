@@ -18,7 +18,7 @@ import type { Cancellation } from './createCancellation';
 import { createCancellation } from './createCancellation';
 import { DownloadError } from './downloadError';
 import { downloadFiles } from './downloadFiles';
-import { inspectRemoteFile, verifyLocalFile } from './inspectMedia';
+import { inspectLessonFile, verifyLocalFile } from './inspectMedia';
 
 export interface LessonMediaStore extends MediaStore {
   /** Like `resolveUrl`, for any file of the lesson. */
@@ -132,7 +132,9 @@ export const createMediaStore = (
 
     fetchSize: async lessonId => {
       const sources = await loadSources(lessonId);
-      const manifest = await Promise.all(sources.map(source => inspectRemoteFile(files, source)));
+      const manifest = await Promise.all(
+        sources.map(source => inspectLessonFile(files, source, sources))
+      );
       return sumFileSizes(manifest);
     },
 

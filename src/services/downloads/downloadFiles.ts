@@ -3,7 +3,7 @@ import { getFileDirectory, sumFileSizes } from '../../domain/mediaFile';
 import type { DownloadProgress, MediaFiles } from '../../types/mediaStore';
 import { sumValues } from '../../utils/sumValues';
 import type { Cancellation } from './createCancellation';
-import { countReceivedBytes, inspectRemoteFile, verifyLocalFile } from './inspectMedia';
+import { countReceivedBytes, inspectLessonFile, verifyLocalFile } from './inspectMedia';
 import { assertSpaceFor, transferFile } from './transferFile';
 
 interface DownloadJob {
@@ -20,10 +20,11 @@ interface DownloadJob {
 const planFile = async (
   files: MediaFiles,
   source: MediaSource,
+  lessonSources: MediaSource[],
   previous: MediaFile | undefined
 ): Promise<MediaFile> => {
   if (previous?.state === 'complete' && (await verifyLocalFile(files, previous))) return previous;
-  const remote = await inspectRemoteFile(files, source);
+  const remote = await inspectLessonFile(files, source, lessonSources);
   // Neither platform checks that a resumed file is unchanged on the server.
   const isResumable =
     previous?.state === 'partial' &&
@@ -37,7 +38,9 @@ export const downloadFiles = async (files: MediaFiles, job: DownloadJob): Promis
   const { sources, previousManifest, cancellation, allowsBackground } = job;
   const previousByPath = new Map(previousManifest.map(file => [file.path, file]));
   const manifest = await cancellation.race(
-    Promise.all(sources.map(source => planFile(files, source, previousByPath.get(source.path))))
+    Promise.all(
+      sources.map(source => planFile(files, source, sources, previousByPath.get(source.path)))
+    )
   );
 
   const obsoleteFiles = previousManifest.filter(file => !manifest.includes(file));

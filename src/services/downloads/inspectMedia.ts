@@ -40,6 +40,29 @@ export const inspectRemoteFile = async (
   return { ...source, state: 'partial', sizeBytes, version };
 };
 
+/**
+ * Like `inspectRemoteFile`, but an image whose host is unreachable, or whose URL is a web page, is
+ * `unavailable`. A response for another of `lessonSources` rules out the connection as the cause.
+ */
+export const inspectLessonFile = async (
+  files: MediaFiles,
+  source: MediaSource,
+  lessonSources: MediaSource[]
+): Promise<MediaFile> => {
+  try {
+    return await inspectRemoteFile(files, source);
+  } catch (error) {
+    const otherSource = lessonSources.find(({ kind }) => kind !== 'image');
+    if (source.kind !== 'image' || !otherSource) throw error;
+    await inspectRemoteFile(files, otherSource);
+    const headers = await files.fetchHeaders(source.url).catch(() => undefined);
+    const isUnavailable =
+      !headers || (!isTemporaryStatus(headers.status) && isHtml(headers.contentType));
+    if (!isUnavailable) throw error;
+    return { ...source, state: 'unavailable' };
+  }
+};
+
 /** Whether the local file at `path` has the size of `file` and, for a video, an MP4 header. */
 export const verifyLocalFile = async (
   files: MediaFiles,
