@@ -27,6 +27,7 @@ test.each([
   ['Open "www.example.com/faq" first.', ['https://www.example.com/faq']],
   ['Open “https://example.com/faq”, then ask.', ['https://example.com/faq']],
   ['Open „www.example.com/faq.“', ['https://www.example.com/faq']],
+  ['See https://example.com/%C2%ABGROW%C2%BB', ['https://example.com/%C2%ABGROW%C2%BB']],
   ['<p>www.example.com/faq</p>', ['https://www.example.com/faq']],
   ['See www.example.com/Anchoring_(NLP).', ['https://www.example.com/Anchoring_(NLP)']],
   ['See www.szkoła.example.', ['https://www.xn--szkoa-n7a.example']],

@@ -2,6 +2,7 @@ import MarkdownIt, { type StateCore, type Token } from 'markdown-it';
 
 const REMOTE_IMAGE_PATTERN = /^https?:\/\//i;
 const CLOSING_QUOTE_PATTERN = /[.,!?]?[“”‘’«»]+$/;
+const OPENING_QUOTE_PATTERN = /[„“‘«»]/;
 
 let parser: MarkdownIt | undefined;
 
@@ -41,8 +42,11 @@ const moveQuotesOutOfLinks = (state: StateCore, tokens: Token[]): Token[] =>
     const [opening, address] = tokens.slice(index - 2, index);
     const quote = address?.content.match(CLOSING_QUOTE_PATTERN)?.[0];
     if (!opening || !address || !quote) return [token];
+    const unquotedAddress = address.content.slice(0, -quote.length);
+    // A pair of quotes within the address belongs to it.
+    if (OPENING_QUOTE_PATTERN.test(unquotedAddress)) return [token];
 
-    address.content = address.content.slice(0, -quote.length);
+    address.content = unquotedAddress;
     opening.attrSet('href', opening.attrGet('href')?.slice(0, -encodeURI(quote).length) ?? '');
     return [token, Object.assign(new state.Token('text', '', 0), { content: quote })];
   });
