@@ -1,5 +1,11 @@
 import path from 'node:path';
-import { parseArguments, requireOption, runCommand, runWithProject } from './lib/command';
+import {
+  isNpmDryRun,
+  parseArguments,
+  requireOption,
+  runCommand,
+  runWithProject,
+} from './lib/command';
 import { formatPublication } from './lib/formatPublication';
 import { InputError } from './lib/inputError';
 import { applyPublication, planPublication } from './lib/publisher';
@@ -20,8 +26,7 @@ void runCommand(async () => {
   if (!filePath || positionals.length > 1) {
     throw new InputError(`Expected one content file, received ${positionals.length}.\n${USAGE}`);
   }
-  // npm consumes a --dry-run that precedes "--" and passes it on as this variable.
-  const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
+  const isDryRun = values['dry-run'] || isNpmDryRun();
   // npm runs scripts in the project root; INIT_CWD is the directory the user is in.
   const input = await readContentFile(path.resolve(process.env.INIT_CWD ?? '', filePath));
 

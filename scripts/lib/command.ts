@@ -22,6 +22,9 @@ export const parseArguments = <Config extends ParseArgsConfig>(
   }
 };
 
+/** npm consumes a --dry-run that precedes "--" and passes it on as this variable. */
+export const isNpmDryRun = (): boolean => process.env.npm_config_dry_run === 'true';
+
 export const requireOption = (name: string, value: string | undefined, usage: string): string => {
   const trimmedValue = value?.trim();
   if (!trimmedValue) throw new InputError(`--${name} is required.\n${usage}`);

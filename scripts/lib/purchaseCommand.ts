@@ -1,10 +1,12 @@
 import {
+  isNpmDryRun,
   parseArguments,
   type ProjectAdmin,
   requireOption,
   runCommand,
   runWithProject,
 } from './command';
+import { InputError } from './inputError';
 import type { Purchase } from './purchases';
 
 const OPTIONS = {
@@ -20,6 +22,7 @@ export const runPurchaseCommand = (
 ): Promise<void> =>
   runCommand(async () => {
     const usage = `Usage: npm run ${scriptName} -- --project PROJECT_ID --email EMAIL --course COURSE_ID --run RUN_ID`;
+    if (isNpmDryRun()) throw new InputError(`${scriptName} does not support --dry-run.\n${usage}`);
     const { values } = parseArguments({ options: OPTIONS }, usage);
     const projectId = requireOption('project', values.project, usage);
     const purchase = {
