@@ -86,3 +86,24 @@ test.each([
 
   expect((await purchases.get()).get('runIdsByCourseId')).toEqual(expectedRunIds);
 });
+
+test('purchase:revoke refuses a --dry-run before the separator', async () => {
+  await admin.auth.createUser({ uid: 'user', email: 'user@example.com' });
+  await admin.firestore.doc('courses/course').set({ title: 'Course' });
+  const purchases = admin.firestore.doc('purchases/user');
+  await purchases.set({ runIdsByCourseId: { course: 'run' } });
+  const options = [
+    ...projectOption,
+    '--email',
+    'user@example.com',
+    '--course',
+    'course',
+    '--run',
+    'run',
+  ];
+
+  const result = await runStaffCommand(['purchase:revoke', '--dry-run', '--', ...options]);
+
+  expect(result).toEqual({ exitCode: 1, output: expect.stringContaining('not support --dry-run') });
+  expect((await purchases.get()).get('runIdsByCourseId')).toEqual({ course: 'run' });
+});
