@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import { addHours } from 'date-fns/addHours';
+import { format } from 'date-fns/format';
 import { METHOD_PHASES } from '../../dev/school/methodPhases';
 import { planPhases } from '../../src/domain/sessionPlan';
 import { openTab, setOffline, tapButton } from '../support/appActions';
@@ -132,6 +134,9 @@ test('forgotten session and full disk', async ({ page, capture, launchApp }) => 
   await tapButton(page, 'Done');
   await page.clock.fastForward('03:00:00');
   await capture('session-overdue', { isFullHeight: true });
+  const futureTime = format(addHours(Date.now(), 6), 'HH:mm');
+  await pickTime(page, /^At another time/, futureTime);
+  await capture('session-overdue-invalid', { isFullHeight: true });
 });
 
 test('practice log', async ({ page, capture, launchApp }) => {
