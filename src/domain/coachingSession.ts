@@ -1,10 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod/v3';
 import { sumValues } from '../utils/sumValues';
 import { idSchema, timestampSchema } from './contentDocuments';
 import { hasText } from './textLimit';
 
-/** An entered time that makes a session longer than this is taken for a mistake. */
+/** An entered time that makes a session longer than this is rejected. */
 export const MAX_DURATION_HOURS = 12;
+export const MAX_DURATION_MS = MAX_DURATION_HOURS * millisecondsInHour;
 
 export const plannedPhaseSchema = z.object({ name: z.string(), plannedSec: z.number().positive() });
 

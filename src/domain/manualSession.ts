@@ -1,11 +1,10 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { normalizeAlias } from './clientAlias';
 import type { CoachingSession } from './coachingSession';
-import { MAX_DURATION_HOURS } from './coachingSession';
+import { MAX_DURATION_HOURS, MAX_DURATION_MS } from './coachingSession';
 
 const DEFAULT_DURATION_MS = millisecondsInHour;
 const DEFAULT_TIME_STEP_MS = 15 * millisecondsInMinute;
-const MAX_DURATION_MS = MAX_DURATION_HOURS * millisecondsInHour;
 
 export interface ManualSessionPeriod {
   startedAt: number;

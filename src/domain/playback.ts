@@ -33,6 +33,14 @@ export const getResumePositionSec = (
 export const getKnownDurationSec = (publishedSec: number, positionSec = 0): number =>
   positionSec > publishedSec + END_MARGIN_SEC ? 0 : publishedSec;
 
+/** The resume position of media that has not loaded, so that only `publishedSec` is known. */
+export const getStartPositionSec = (
+  saved: SavedPosition | undefined,
+  publishedSec: number,
+  now: number
+): number =>
+  getResumePositionSec(saved, getKnownDurationSec(publishedSec, saved?.positionSec), now);
+
 /** Stays 1 s before the end, because a seek to the end itself ends even a paused player. */
 export const clampPositionSec = (positionSec: number, durationSec: number): number =>
   Math.max(0, durationSec > 0 ? Math.min(positionSec, durationSec - 1) : positionSec);

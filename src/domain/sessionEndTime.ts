@@ -1,5 +1,5 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { MAX_DURATION_HOURS } from './coachingSession';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { MAX_DURATION_MS } from './coachingSession';
 import type { LiveSession } from './liveSession';
 import { getTotalSec } from './liveSession';
 
@@ -17,7 +17,7 @@ export const getLastUseAt = (session: LiveSession): number | undefined =>
 
 /**
  * The first occurrence of `pickedAt`'s local time of day in the current segment, or undefined when
- * that occurrence is after `now` or more than `MAX_DURATION_HOURS` into the segment.
+ * that occurrence is after `now` or more than `MAX_DURATION_MS` into the segment.
  */
 export const resolveEndAt = (
   { segmentStartedAt }: LiveSession,
@@ -31,6 +31,6 @@ export const resolveEndAt = (
     candidate.setDate(candidate.getDate() + 1);
   }
   const endAt = Math.max(segmentStartedAt, candidate.getTime());
-  const latestEndAt = Math.min(now, segmentStartedAt + MAX_DURATION_HOURS * millisecondsInHour);
+  const latestEndAt = Math.min(now, segmentStartedAt + MAX_DURATION_MS);
   return endAt <= latestEndAt ? endAt : undefined;
 };

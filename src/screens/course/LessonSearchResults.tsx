@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { NoticeStrip } from '../../components/NoticeStrip';
@@ -10,6 +10,7 @@ import { listLessons } from '../../domain/course';
 import type { LessonSearchEntry } from '../../domain/lessonSearch';
 import { parseSearchTerms } from '../../domain/textSearch';
 import { useCourses, useSelectedCourse } from '../../hooks/useCourses';
+import { useListScrollReset } from '../../hooks/useListScrollReset';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { RADII } from '../../theme/radii';
 import { SPACING } from '../../theme/spacing';
@@ -25,7 +26,7 @@ export const LessonSearchResults = memo(function LessonSearchResults({
   query,
 }: LessonSearchResultsProps): ReactElement {
   const padding = useScreenPadding();
-  const listRef = useRef<FlatList<LessonSearchEntry>>(null);
+  const listRef = useListScrollReset<LessonSearchEntry>(query);
   const { items: courses } = useCourses();
   const selectedCourse = useSelectedCourse();
   const lessons = useMemo(() => {
@@ -36,10 +37,6 @@ export const LessonSearchResults = memo(function LessonSearchResults({
   const terms = useMemo(() => parseSearchTerms(query), [query]);
   const results = useMemo(() => searchState.index.search(terms), [searchState, terms]);
   const isIndexing = searchState.status === 'indexing';
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   const renderEmptyState = (): ReactElement => {
     if (terms.length === 0) {

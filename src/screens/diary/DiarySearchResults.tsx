@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
@@ -8,6 +8,7 @@ import { Typography } from '../../components/Typography';
 import { getDiaryItemKey } from '../../domain/diaryItems';
 import { type DiarySearchDocument, searchDiary } from '../../domain/diarySearch';
 import { parseSearchTerms } from '../../domain/textSearch';
+import { useListScrollReset } from '../../hooks/useListScrollReset';
 import { useNow } from '../../hooks/useNow';
 import { useScreenPadding } from '../../hooks/useScreenPadding';
 import { RADII } from '../../theme/radii';
@@ -27,7 +28,7 @@ export const DiarySearchResults = memo(function DiarySearchResults({
   query,
 }: DiarySearchResultsProps): ReactElement {
   const padding = useScreenPadding();
-  const listRef = useRef<FlatList<DiarySearchDocument>>(null);
+  const listRef = useListScrollReset<DiarySearchDocument>(query);
   const now = useNow();
   const openItem = useOpenDiaryItem();
   const records = useDiaryRecords();
@@ -37,10 +38,6 @@ export const DiarySearchResults = memo(function DiarySearchResults({
     () => (documents && terms.length > 0 ? searchDiary(documents, terms) : []),
     [documents, terms]
   );
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   const renderEmptyState = (): ReactElement => {
     if (records === 'error') return <DiaryReadError />;

@@ -6,7 +6,7 @@ import { GradientView } from '../../components/GradientView';
 import { IconButton } from '../../components/IconButton';
 import { RidgeArtwork } from '../../components/RidgeArtwork';
 import type { Lesson } from '../../domain/course';
-import { getKnownDurationSec, getResumePositionSec } from '../../domain/playback';
+import { getStartPositionSec } from '../../domain/playback';
 import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { usePlayback } from '../../hooks/usePlayback';
@@ -31,8 +31,7 @@ export const LessonPoster = ({ lesson, startSec }: LessonPosterProps): ReactElem
   const now = useNow();
   const playingTitle = usePlayback(state => (state.isPlaying ? state.item?.title : undefined));
   const saved = useRecordStore(stores.progress, state => state.records.get(lesson.id));
-  const durationSec = getKnownDurationSec(lesson.durationSec, saved?.positionSec);
-  const positionSec = startSec ?? getResumePositionSec(saved, durationSec, now);
+  const positionSec = startSec ?? getStartPositionSec(saved, lesson.durationSec, now);
 
   return (
     <GradientView style={styles.poster}>

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import type { PodcastEpisode } from '../../domain/contentDocuments';
 import { useAccount } from '../../hooks/useAccount';
+import { useListScrollReset } from '../../hooks/useListScrollReset';
 import { useNow } from '../../hooks/useNow';
 import { usePlayback } from '../../hooks/usePlayback';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -30,15 +31,11 @@ export const EpisodeList = ({
   const padding = useScreenPadding();
   const now = useNow();
   const { isRefreshing, onRefresh } = useRefreshControl(podcast.refresh);
-  const listRef = useRef<FlatList<PodcastEpisode>>(null);
   const featuredEpisode = usePlayback(
     state => episodes.find(({ id }) => isCurrentItem(state, 'episode', id)) ?? newestEpisode
   );
   const otherEpisodes = episodes.filter(episode => episode !== featuredEpisode);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [featuredEpisode.id]);
+  const listRef = useListScrollReset<PodcastEpisode>(featuredEpisode.id);
 
   return (
     <FlatList

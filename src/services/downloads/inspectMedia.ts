@@ -55,6 +55,7 @@ export const inspectLessonFile = async (
     const otherSource = lessonSources.find(({ kind }) => kind !== 'image');
     if (source.kind !== 'image' || !otherSource) throw error;
     await inspectRemoteFile(files, otherSource);
+    // The connection works now, so only a second failure is attributed to the image.
     const headers = await files.fetchHeaders(source.url).catch(() => undefined);
     const isUnavailable =
       !headers || (!isTemporaryStatus(headers.status) && isHtml(headers.contentType));

@@ -4,6 +4,7 @@ import type { LessonProgress } from '../../domain/lessonProgress';
 import {
   getKnownDurationSec,
   getResumePositionSec,
+  getStartPositionSec,
   needsRewind,
   type SavedPosition,
 } from '../../domain/playback';
@@ -83,11 +84,8 @@ export const createPlayback = (
   const getSavedPosition = ({ kind, id }: PlaybackItem): SavedPosition | undefined =>
     kind === 'lesson' ? stores.progress.get(id) : podcast.progress.get(id);
 
-  const getResumeSec = (item: PlaybackItem): number => {
-    const saved = getSavedPosition(item);
-    const durationSec = getKnownDurationSec(item.durationSec, saved?.positionSec);
-    return getResumePositionSec(saved, durationSec, Date.now());
-  };
+  const getResumeSec = (item: PlaybackItem): number =>
+    getStartPositionSec(getSavedPosition(item), item.durationSec, Date.now());
 
   /** Applies the resume rules to an item that stayed in the player since it was paused. */
   const reopenPausedItem = (): void => {

@@ -131,9 +131,10 @@ export const createPlayerController = (
     playedSinceSeekSec = 0;
     setState({ status: 'ready', durationSec });
     // The media can be shorter than the duration that the school published.
-    if (isMeasured && positionSec >= Math.floor(durationSec)) moveTo(0);
+    const isPastEnd = isMeasured && positionSec >= Math.floor(durationSec);
     // Without a duration, the start position could not be checked against the end.
-    else if (previousDurationSec === 0 && isNearEnd(positionSec, durationSec)) moveTo(0);
+    const startsNearEnd = previousDurationSec === 0 && isNearEnd(positionSec, durationSec);
+    if (isPastEnd || startsNearEnd) moveTo(0);
     if (!getState().isPlaying) return;
     markPlaying();
     player.play();
