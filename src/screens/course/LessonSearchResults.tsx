@@ -87,8 +87,9 @@ export const LessonSearchResults = memo(function LessonSearchResults({
               role="status"
               aria-live="polite"
               variant="secondary"
-              weight="semibold"
+              weight="medium"
               color="textMuted"
+              style={styles.count}
             >
               {isIndexing ? 'Searching…' : formatCount(results.length, 'lesson')}
             </Typography>
@@ -102,4 +103,5 @@ export const LessonSearchResults = memo(function LessonSearchResults({
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
+  count: { marginTop: SPACING.sm },
 });
